@@ -1,0 +1,14 @@
+import which from "which"
+
+/** Playwright launch options for the system Chromium, so that no browser is downloaded. */
+export function getChromiumLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    ["chromium", "chromium-browser", "google-chrome"]
+      .map((command) => which.sync(command, { nothrow: true }))
+      .find(Boolean)
+  if (!executablePath) {
+    throw new Error("Chromium is not on PATH. Install it or set CHROMIUM_PATH to its executable.")
+  }
+  return { executablePath, args: ["--disable-quic"] }
+}
