@@ -2,7 +2,7 @@ import { clampValue, roundToStep } from "./math"
 import type { Measurements, UnitSystem } from "./types"
 import { CM_PER_INCH, INCHES_PER_FOOT, KG_PER_POUND } from "./units"
 
-export type InputUnit = "cm" | "m" | "ft" | "in" | "kg" | "lb"
+export type InputUnit = "cm" | "ft" | "in" | "kg" | "lb"
 
 /** Inclusive bounds in each unit system. The US bounds may lie just outside the metric ones. */
 export type InputLimits = Record<UnitSystem, { min: number; max: number; unit: InputUnit }>
@@ -29,7 +29,7 @@ export const MEASUREMENT_LIMITS: Record<keyof Measurements, InputLimits> = {
 
 const METRIC_FACTORS: Partial<Record<InputUnit, number>> = { in: CM_PER_INCH, lb: KG_PER_POUND }
 
-const UNIT_SUFFIXES: Record<InputUnit, RegExp> = {
+const UNIT_SUFFIXES: Record<InputUnit | "m", RegExp> = {
   cm: /^(cms?|cent[ií]met(er|re|ro)s?)\.?$/i,
   m: /^(m|met(er|re|ro)s?)\.?$/i,
   ft: /^(ft|feet|pies|['’′])\.?$/i,
@@ -41,7 +41,7 @@ const UNIT_SUFFIXES: Record<InputUnit, RegExp> = {
 const OUT_OF_RANGE: ParsedMeasurement = { ok: false, error: { code: "outOfRange" } }
 
 /** Reads an unsigned decimal with a point or comma, optionally followed by `unit`; else NaN. */
-function parseDecimal(text: string, unit: InputUnit): number {
+function parseDecimal(text: string, unit: keyof typeof UNIT_SUFFIXES): number {
   const [, digits, suffix] = /^(\d+(?:[.,]\d*)?|[.,]\d+)\s*(.*)$/.exec(text.trim()) ?? []
   if (!digits || (suffix && !UNIT_SUFFIXES[unit].test(suffix))) return NaN
   return Number(digits.replace(",", "."))

@@ -11,7 +11,8 @@ import type {
 
 export const MATTRESS_SINK_CM: Record<MattressFirmness, number> = { soft: 3, medium: 2, firm: 1 }
 export const TARGET_LIMITS: HeightRange = { minCm: 2, maxCm: 18 }
-const RANGE_HALF_WIDTH_CM = 1.5
+export const RANGE_HALF_WIDTH_CM = 1.5
+export const MINIMUM_STOMACH_MID_CM = 3
 
 function computeMidCm(position: SleepPosition, assessment: Assessment): number {
   const sinkCm = MATTRESS_SINK_CM[assessment.mattress]
@@ -23,7 +24,7 @@ function computeMidCm(position: SleepPosition, assessment: Assessment): number {
     case "back":
       return 0.045 * assessment.heightCm - sinkCm / 2
     case "stomach":
-      return Math.max(3, 0.02 * assessment.heightCm - sinkCm / 2)
+      return Math.max(MINIMUM_STOMACH_MID_CM, 0.02 * assessment.heightCm - sinkCm / 2)
   }
 }
 

@@ -1,4 +1,4 @@
-import type { HeightRange, Language, Material, PillowFirmness } from "../types"
+import type { HeightRange, Language, Match, Material, PillowFirmness } from "../types"
 import { getPublishedRange } from "./compression"
 import type { FactSource, Fill, PublishedLoft, SourcedModel, SourcedVariant } from "./types"
 
@@ -54,4 +54,21 @@ export function createProduct(model: SourcedModel, variant: SourcedVariant): Pro
 
 export function listProducts(catalog: readonly SourcedModel[]): Product[] {
   return catalog.flatMap((model) => model.variants.map((variant) => createProduct(model, variant)))
+}
+
+export interface ProductMatch {
+  match: Match
+  product: Product
+}
+
+/** Pairs each match with its product, in the order of `matches`. */
+export function joinMatches(
+  matches: readonly Match[],
+  products: readonly Product[],
+): ProductMatch[] {
+  const productsById = new Map(products.map((product) => [product.variantId, product]))
+  return matches.flatMap((match) => {
+    const product = productsById.get(match.variantId)
+    return product ? { match, product } : []
+  })
 }

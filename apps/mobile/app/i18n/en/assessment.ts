@@ -1,0 +1,56 @@
+export const assessment = {
+  step: "Step %{step} of %{total}",
+  updateResults: "Update results",
+  safety: {
+    title: "Safety",
+    introduction: "Some symptoms need a professional, not a new pillow.",
+    question: {
+      numbness: "Do you have numbness or tingling in your arms?",
+      recentInjury: "Have you had a neck injury or surgery in the last 12 months?",
+      headaches: "Do you have severe headaches on waking?",
+      worsening: "Do you have pain that is getting worse?",
+    },
+    unanswered: "Choose yes or no.",
+    incomplete: "Answer all four questions to continue.",
+    pausedTitle: "Please seek a professional evaluation",
+    pausedBody:
+      "Pillow matching is paused. A doctor or physical therapist should look at these symptoms before you change pillows.",
+    urgentSigns:
+      "Get urgent care for sudden weakness, trouble speaking or walking, or a sudden, very severe headache.",
+    continuePaused: "Continue for education only",
+  },
+  measurements: {
+    title: "Measurements",
+    introduction: "Only your height is required. The estimate is for adults.",
+    label: {
+      heightCm: "Height",
+      weightKg: "Weight (optional)",
+      headCircCm: "Head circumference (optional)",
+    },
+    headHint: "Wrap a tape around your head, just above your eyebrows and ears.",
+    error: {
+      required: "Enter your height, from %{min} to %{max}.",
+      outOfRange: "Enter a number from %{min} to %{max}.",
+      fractionalFeet: "Enter whole feet, with the inches in the next box (%{min} to %{max}).",
+      inchesOutOfRange: "Inches must be less than 12, for a height from %{min} to %{max}.",
+      metersEntered: "That looks like meters. Did you mean %{suggestion}? Enter %{min} to %{max}.",
+    },
+  },
+  preferences: {
+    title: "Preferences",
+    positions: "Sleep positions",
+    positionsHint: "Choose all that you use.",
+    positionsError: "Choose at least one sleep position.",
+    primaryPosition: "Primary position",
+    primaryHint: "The one you spend the most time in.",
+    primaryOption: { side: "Mostly side", back: "Mostly back", stomach: "Mostly stomach" },
+    mattress: "Mattress firmness",
+    mattressHint: "You sink further into a softer mattress, so you need less pillow.",
+    mattressOption: { soft: "Soft", medium: "Medium", firm: "Firm" },
+    adjustable: "Adjustable fill",
+    adjustableHint: "Lets you add or remove fill to change the height.",
+    adjustableOption: { want: "Wanted", any: "No preference", avoid: "Avoid" },
+    avoidMaterials: "Materials to avoid",
+    calculate: "Calculate",
+  },
+} as const

@@ -1,0 +1,46 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { createNativeStackNavigator } from "@react-navigation/native-stack"
+import { hide as hideSplashScreen } from "expo-splash-screen"
+import { useReducedMotion } from "react-native-reanimated"
+
+import { HomeScreen } from "@/screens/HomeScreen"
+import { MeasurementsScreen } from "@/screens/MeasurementsScreen"
+import { PreferencesScreen } from "@/screens/PreferencesScreen"
+import { ProductDetailScreen } from "@/screens/ProductDetailScreen"
+import { ResultsScreen } from "@/screens/ResultsScreen"
+import { SafetyAdviceScreen } from "@/screens/SafetyAdviceScreen"
+import { SafetyScreen } from "@/screens/SafetyScreen"
+import { SettingsScreen } from "@/screens/SettingsScreen"
+import { usePalette, useThemeName } from "@/theme/ThemeProvider"
+
+import type { RouteParams } from "./routes"
+
+const Stack = createNativeStackNavigator<RouteParams>()
+
+export function AppNavigator() {
+  const { background } = usePalette()
+  const theme = {
+    ...DefaultTheme,
+    dark: useThemeName() === "dark",
+    colors: { ...DefaultTheme.colors, background },
+  }
+  const animation = useReducedMotion() ? "none" : "default"
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator screenOptions={{ animation, headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Safety" component={SafetyScreen} />
+        <Stack.Screen name="SafetyAdvice" component={SafetyAdviceScreen} />
+        <Stack.Screen name="Measurements" component={MeasurementsScreen} />
+        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen name="Results" component={ResultsScreen} />
+        <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

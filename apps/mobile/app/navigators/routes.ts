@@ -1,0 +1,28 @@
+import type { ProductMatch, SleepPosition, Target } from "@loftline/fit-engine"
+import { useNavigation } from "@react-navigation/native"
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack"
+
+/** `isEditing` marks a step opened from Results, to which it returns. */
+type StepParams = { isEditing: true } | undefined
+
+export type AssessmentStepRoute = "Safety" | "Measurements" | "Preferences"
+
+export type RouteParams = Record<AssessmentStepRoute, StepParams> & {
+  Home: undefined
+  SafetyAdvice: undefined
+  Results: undefined
+  ProductDetail: ProductMatch & { targets: Target[]; primaryPosition: SleepPosition }
+  Settings: undefined
+}
+
+export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  Route
+>
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<RouteParams>>()
+}

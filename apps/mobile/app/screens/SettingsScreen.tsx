@@ -1,0 +1,63 @@
+import { LANGUAGES } from "@loftline/fit-engine"
+import { ArrowSquareOutIcon } from "phosphor-react-native/src/icons/ArrowSquareOut"
+import { HeartIcon } from "phosphor-react-native/src/icons/Heart"
+
+import { RadioGroup } from "@/components/Choice"
+import { ErrorMessage } from "@/components/ErrorMessage"
+import { ActionRow, ListGroup } from "@/components/List"
+import { Screen } from "@/components/Screen"
+import { Section } from "@/components/Section"
+import { UnitSystemToggle } from "@/components/UnitSystemToggle"
+import { environment } from "@/config/environment"
+import { useLocalization } from "@/i18n/localization"
+import { useExternalLink } from "@/services/links/useExternalLink"
+import { useSettingsStore } from "@/stores/appStores"
+import { APPEARANCE_PREFERENCES } from "@/theme/colors"
+
+export function SettingsScreen() {
+  const { t, language } = useLocalization()
+  const appearance = useSettingsStore((state) => state.appearance)
+  const updateSettings = useSettingsStore((state) => state.updateSettings)
+  const { openLink, linkError } = useExternalLink()
+  const { donationUrl } = environment
+
+  return (
+    <Screen title={t("settings.title")}>
+      <Section title={t("settings.language")}>
+        <RadioGroup
+          label={t("settings.language")}
+          options={LANGUAGES}
+          getLabel={(option) => t(`settings.languageOption.${option}`)}
+          value={language}
+          onChange={(value) => updateSettings({ language: value })}
+        />
+      </Section>
+      <Section title={t("units.label")} hint={t("settings.unitsHint")}>
+        <UnitSystemToggle />
+      </Section>
+      <Section title={t("settings.appearance")}>
+        <RadioGroup
+          label={t("settings.appearance")}
+          options={APPEARANCE_PREFERENCES}
+          getLabel={(option) => t(`settings.appearanceOption.${option}`)}
+          value={appearance}
+          onChange={(value) => updateSettings({ appearance: value })}
+        />
+      </Section>
+      {donationUrl && (
+        <Section title={t("common.appName")}>
+          <ListGroup>
+            <ActionRow
+              icon={HeartIcon}
+              trailingIcon={ArrowSquareOutIcon}
+              title={t("settings.donate")}
+              subtitle={t("settings.donateNote")}
+              onPress={() => openLink(donationUrl)}
+            />
+          </ListGroup>
+          <ErrorMessage message={linkError} />
+        </Section>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,10 @@
+import { getNetworkStateAsync } from "expo-network"
+
+/**
+ * Queries on every call, because expo-network's listener can stay at "offline". An unknown state
+ * counts as online, so that the request itself decides.
+ */
+export async function isOnline(): Promise<boolean> {
+  const state = await getNetworkStateAsync().catch(() => null)
+  return state?.isConnected !== false && state?.isInternetReachable !== false
+}

@@ -1,0 +1,5 @@
+import { registerApp } from "@/registerApp"
+
+import { createBrowserServices } from "./createBrowserServices"
+
+registerApp(createBrowserServices())

@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require("expo/metro-config")
+
+const config = getDefaultConfig(__dirname)
+config.resolver.assetExts.push("tflite")
+// EXPO_PUBLIC_ values are inlined at transform time but are not part of Metro's cache key.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort(),
+)
+
+module.exports = config
