@@ -3,8 +3,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { useReducedMotion } from "react-native-reanimated"
 
+import { AccountScreen } from "@/screens/AccountScreen"
+import { CloudResultsScreen } from "@/screens/CloudResultsScreen"
+import { HelpScreen } from "@/screens/HelpScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
 import { MeasurementsScreen } from "@/screens/MeasurementsScreen"
+import { PhotoCheckScreen } from "@/screens/PhotoCheckScreen"
 import { PreferencesScreen } from "@/screens/PreferencesScreen"
 import { ProductDetailScreen } from "@/screens/ProductDetailScreen"
 import { ResultsScreen } from "@/screens/ResultsScreen"
@@ -39,6 +43,10 @@ export function AppNavigator() {
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen name="PhotoCheck" component={PhotoCheckScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="CloudResults" component={CloudResultsScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

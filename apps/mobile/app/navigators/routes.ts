@@ -15,6 +15,10 @@ export type RouteParams = Record<AssessmentStepRoute, StepParams> & {
   SafetyAdvice: undefined
   Results: undefined
   ProductDetail: ProductMatch & { targets: Target[]; primaryPosition: SleepPosition }
+  PhotoCheck: undefined
+  Account: undefined
+  CloudResults: undefined
+  Help: undefined
   Settings: undefined
 }
 

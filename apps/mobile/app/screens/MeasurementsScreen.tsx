@@ -7,6 +7,7 @@ import { useMeasurementForm } from "@/components/assessment/useMeasurementForm"
 import { Button } from "@/components/Button"
 import { HeadTapeDrawing } from "@/components/illustrations/HeadTapeDrawing"
 import { Column, Row } from "@/components/Layout"
+import { PhotoCheckEntry } from "@/components/photo/PhotoCheckEntry"
 import { Screen } from "@/components/Screen"
 import { Text } from "@/components/Text"
 import type { InputHandle } from "@/components/TextField"
@@ -64,6 +65,7 @@ export function MeasurementsScreen({ navigation, route }: ScreenProps<"Measureme
           </Text>
         </Row>
       </Column>
+      <PhotoCheckEntry onOpen={() => validateForm() && navigation.navigate("PhotoCheck")} />
     </Screen>
   )
 }

@@ -1,6 +1,7 @@
 import { LANGUAGES } from "@loftline/fit-engine"
 import { ArrowSquareOutIcon } from "phosphor-react-native/src/icons/ArrowSquareOut"
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart"
+import { QuestionIcon } from "phosphor-react-native/src/icons/Question"
 
 import { RadioGroup } from "@/components/Choice"
 import { ErrorMessage } from "@/components/ErrorMessage"
@@ -10,11 +11,12 @@ import { Section } from "@/components/Section"
 import { UnitSystemToggle } from "@/components/UnitSystemToggle"
 import { environment } from "@/config/environment"
 import { useLocalization } from "@/i18n/localization"
+import type { ScreenProps } from "@/navigators/routes"
 import { useExternalLink } from "@/services/links/useExternalLink"
 import { useSettingsStore } from "@/stores/appStores"
 import { APPEARANCE_PREFERENCES } from "@/theme/colors"
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { t, language } = useLocalization()
   const appearance = useSettingsStore((state) => state.appearance)
   const updateSettings = useSettingsStore((state) => state.updateSettings)
@@ -44,9 +46,14 @@ export function SettingsScreen() {
           onChange={(value) => updateSettings({ appearance: value })}
         />
       </Section>
-      {donationUrl && (
-        <Section title={t("common.appName")}>
-          <ListGroup>
+      <Section title={t("common.appName")}>
+        <ListGroup>
+          <ActionRow
+            icon={QuestionIcon}
+            title={t("help.title")}
+            onPress={() => navigation.navigate("Help")}
+          />
+          {donationUrl && (
             <ActionRow
               icon={HeartIcon}
               trailingIcon={ArrowSquareOutIcon}
@@ -54,10 +61,10 @@ export function SettingsScreen() {
               subtitle={t("settings.donateNote")}
               onPress={() => openLink(donationUrl)}
             />
-          </ListGroup>
-          <ErrorMessage message={linkError} />
-        </Section>
-      )}
+          )}
+        </ListGroup>
+        <ErrorMessage message={linkError} />
+      </Section>
     </Screen>
   )
 }

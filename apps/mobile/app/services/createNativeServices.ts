@@ -1,11 +1,20 @@
 import { openURL } from "expo-linking"
+import { Share } from "react-native"
 
+import { createNativeAccountServices } from "./account/createNativeAccountServices"
 import type { AppServices } from "./appServices"
 import { createPortableServices } from "./createPortableServices"
+import { createNativePhotoServices } from "./photo/createNativePhotoServices"
+import { nativeFileSharing } from "./sharing/nativeFileSharing"
 
 export function createNativeServices(): AppServices {
   return {
     ...createPortableServices(),
+    account: createNativeAccountServices(),
+    photo: createNativePhotoServices(),
+    fileSharing: nativeFileSharing,
+    // expo-sharing shares files only.
+    shareText: (message) => Share.share({ message }),
     openUrl: openURL,
   }
 }

@@ -3,6 +3,7 @@ import { useStore } from "zustand"
 import type { AppServices } from "@/services/appServices"
 import { createRequiredContext } from "@/utils/createRequiredContext"
 
+import { type AccountState, createAccountStore } from "./accountStore"
 import { type AssessmentState, createAssessmentStore } from "./assessmentStore"
 import { createSettingsStore, type SettingsState } from "./settingsStore"
 import { createToastStore, type ToastState } from "./toastStore"
@@ -10,6 +11,7 @@ import { createToastStore, type ToastState } from "./toastStore"
 /** Stores belong to one `App` instance, so that each one uses that instance's services. */
 export function createAppStores(services: AppServices) {
   return {
+    account: createAccountStore(services),
     assessment: createAssessmentStore(services.createId),
     settings: createSettingsStore(services.getLocales()),
     toast: createToastStore(),
@@ -18,6 +20,10 @@ export function createAppStores(services: AppServices) {
 
 export const [StoresContext, useAppStores] =
   createRequiredContext<ReturnType<typeof createAppStores>>("StoresContext")
+
+export function useAccountStore<T>(selector: (state: AccountState) => T): T {
+  return useStore(useAppStores().account, selector)
+}
 
 export function useAssessmentStore<T>(selector: (state: AssessmentState) => T): T {
   return useStore(useAppStores().assessment, selector)

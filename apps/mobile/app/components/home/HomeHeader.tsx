@@ -1,4 +1,5 @@
 import { GearSixIcon } from "phosphor-react-native/src/icons/GearSix"
+import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle"
 
 import { useLocalization } from "@/i18n/localization"
 import { useAppNavigation } from "@/navigators/routes"
@@ -18,6 +19,11 @@ export function HomeHeader() {
         </Text>
         <Text preset="caption">{t("common.tagline")}</Text>
       </Column>
+      <IconButton
+        icon={UserCircleIcon}
+        label={t("account.title")}
+        onPress={() => navigation.navigate("Account")}
+      />
       <IconButton
         icon={GearSixIcon}
         label={t("settings.title")}

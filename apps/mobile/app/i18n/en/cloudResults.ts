@@ -1,0 +1,1 @@
+export const cloudResults = { title: "Cloud results" } as const

@@ -1,0 +1,1 @@
+export const photo = { title: "Photo check" } as const

@@ -1,0 +1,5 @@
+import type { PhotoServices } from "@/services/photo/photoServices"
+
+export function createBrowserPhotoServices(): PhotoServices {
+  return {}
+}
