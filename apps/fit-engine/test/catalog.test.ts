@@ -60,6 +60,7 @@ const modelSchema = z.strictObject({
   name: textSchema,
   manufacturerUrl: z.url({ protocol: /^https$/ }),
   urlKind: z.enum(URL_KINDS),
+  urlSource: sourceSchema.optional(),
   sourceMarket: textSchema,
   fillMaterials: z.array(textSchema).min(1),
   coverMaterials: z.array(textSchema).min(1).nullable(),

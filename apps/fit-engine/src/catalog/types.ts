@@ -46,6 +46,8 @@ export interface SourcedVariant extends CatalogVariant {
 
 export interface SourcedModel extends CatalogModel {
   urlKind: (typeof URL_KINDS)[number]
+  /** The source that states `manufacturerUrl`; absent when none was recorded. */
+  urlSource?: FactSource
   sourceMarket: string
   fillMaterials: string[]
   coverMaterials: string[] | null
