@@ -37,6 +37,16 @@ export function createDraft(id: string, createdAt: string): AssessmentDraft {
   }
 }
 
+/** Copies every answer of `source` but the safety answers, which may have changed since. */
+export function createRedoDraft(
+  source: Assessment,
+  id: string,
+  createdAt: string,
+): AssessmentDraft {
+  const { safety, state } = createDraft(id, createdAt)
+  return { ...source, id, createdAt, safety, state }
+}
+
 export function isSafetyAnswered(draft: AssessmentDraft): boolean {
   return SAFETY_QUESTIONS.every((question) => draft.safety[question] !== null)
 }

@@ -30,6 +30,12 @@ export interface Measurements {
   headCircCm: number | null
 }
 
+/** The last measurements entered, with the units and language in which they were entered. */
+export interface Profile extends Measurements {
+  unitSystem: UnitSystem
+  language: Language
+}
+
 export interface PhotoMeasures {
   shoulderBreadthCm: number
   headWidthCm: number
