@@ -1,5 +1,17 @@
 import "react-native-gesture-handler/jestSetup"
 
+import { NativeModules } from "react-native"
+
+// The date picker requires its Android modules at import.
+for (const name of [
+  "RNCDatePicker",
+  "RNCTimePicker",
+  "RNCMaterialDatePicker",
+  "RNCMaterialTimePicker",
+]) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() }
+}
+
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 )

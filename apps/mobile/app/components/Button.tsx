@@ -66,10 +66,12 @@ export function IconButton({
   label,
   onPress,
   icon: ButtonIcon,
-}: Required<Pick<ButtonProps, "label" | "onPress" | "icon">>) {
+  muted,
+}: Required<Pick<ButtonProps, "label" | "onPress" | "icon">> & { muted?: boolean }) {
+  const palette = usePalette()
   return (
     <Touchable role="button" label={label} onPress={onPress} style={styles.circle}>
-      <ButtonIcon color={usePalette().text} size={24} />
+      <ButtonIcon color={muted ? palette.secondaryText : palette.text} size={muted ? 20 : 24} />
     </Touchable>
   )
 }

@@ -13,13 +13,14 @@ import { Touchable } from "./Touchable"
 interface ChoiceProps {
   role: "radio" | "checkbox"
   label: string
+  spokenLabel?: string
   checked: boolean
   onPress(): void
   /** Turns the pill into a tile with this drawing above the label. */
   illustration?: ReactNode
 }
 
-function Choice({ role, label, checked, onPress, illustration }: ChoiceProps) {
+function Choice({ role, label, spokenLabel = label, checked, onPress, illustration }: ChoiceProps) {
   const palette = usePalette()
   const { playHaptic } = useServices()
   const isFilled = checked && !illustration
@@ -34,7 +35,7 @@ function Choice({ role, label, checked, onPress, illustration }: ChoiceProps) {
   return (
     <Touchable
       role={role}
-      label={label}
+      label={spokenLabel}
       aria-checked={checked}
       onPress={handlePress}
       style={[
@@ -85,14 +86,22 @@ interface GroupProps<Value> {
   renderIllustration?(option: Value): ReactNode
 }
 
+interface RadioGroupProps<Value> extends GroupProps<Value> {
+  /** Replaces `getLabel` for screen readers; it should contain that label. */
+  getSpokenLabel?(option: Value): string
+  value: Value | null
+  onChange(value: Value): void
+}
+
 export function RadioGroup<Value>({
   label,
   options,
   getLabel,
+  getSpokenLabel,
   renderIllustration,
   value,
   onChange,
-}: GroupProps<Value> & { value: Value | null; onChange(value: Value): void }) {
+}: RadioGroupProps<Value>) {
   return (
     <ChoiceRow role="radiogroup" label={label}>
       {options.map((option) => (
@@ -100,6 +109,7 @@ export function RadioGroup<Value>({
           key={String(option)}
           role="radio"
           label={getLabel(option)}
+          spokenLabel={getSpokenLabel?.(option)}
           checked={option === value}
           onPress={() => onChange(option)}
           illustration={renderIllustration?.(option)}

@@ -5,16 +5,23 @@ import { useReducedMotion } from "react-native-reanimated"
 
 import { AccountScreen } from "@/screens/AccountScreen"
 import { CloudResultsScreen } from "@/screens/CloudResultsScreen"
+import { FollowUpScreen } from "@/screens/FollowUpScreen"
+import { FollowUpsScreen } from "@/screens/FollowUpsScreen"
 import { HelpScreen } from "@/screens/HelpScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
 import { MeasurementsScreen } from "@/screens/MeasurementsScreen"
 import { PhotoCheckScreen } from "@/screens/PhotoCheckScreen"
+import { PillowPickerScreen } from "@/screens/PillowPickerScreen"
 import { PreferencesScreen } from "@/screens/PreferencesScreen"
 import { ProductDetailScreen } from "@/screens/ProductDetailScreen"
 import { ResultsScreen } from "@/screens/ResultsScreen"
 import { SafetyAdviceScreen } from "@/screens/SafetyAdviceScreen"
 import { SafetyScreen } from "@/screens/SafetyScreen"
+import { SavedFitScreen } from "@/screens/SavedFitScreen"
+import { SavedFitsScreen } from "@/screens/SavedFitsScreen"
 import { SettingsScreen } from "@/screens/SettingsScreen"
+import { StartupScreen } from "@/screens/StartupScreen"
+import { usePersistenceStore } from "@/stores/appStores"
 import { usePalette, useThemeName } from "@/theme/ThemeProvider"
 
 import type { RouteParams } from "./routes"
@@ -29,6 +36,7 @@ export function AppNavigator() {
     colors: { ...DefaultTheme.colors, background },
   }
   const animation = useReducedMotion() ? "none" : "default"
+  const isDataReady = usePersistenceStore((state) => state.status === "ready")
   return (
     <NavigationContainer
       theme={theme}
@@ -36,6 +44,8 @@ export function AppNavigator() {
       onReady={hideSplashScreen}
     >
       <Stack.Navigator screenOptions={{ animation, headerShown: false }}>
+        {/* The first screen is the initial route, and removing it resets the stack to Home. */}
+        {!isDataReady && <Stack.Screen name="Startup" component={StartupScreen} />}
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Safety" component={SafetyScreen} />
         <Stack.Screen name="SafetyAdvice" component={SafetyAdviceScreen} />
@@ -43,6 +53,11 @@ export function AppNavigator() {
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen name="SavedFits" component={SavedFitsScreen} />
+        <Stack.Screen name="SavedFit" component={SavedFitScreen} />
+        <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
+        <Stack.Screen name="FollowUp" component={FollowUpScreen} />
+        <Stack.Screen name="PillowPicker" component={PillowPickerScreen} />
         <Stack.Screen name="PhotoCheck" component={PhotoCheckScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="CloudResults" component={CloudResultsScreen} />

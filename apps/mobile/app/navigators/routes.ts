@@ -1,4 +1,4 @@
-import type { ProductMatch, SleepPosition, Target } from "@loftline/fit-engine"
+import type { ProductMatch, SleepPosition, Target, TriedPillow } from "@loftline/fit-engine"
 import { useNavigation } from "@react-navigation/native"
 import type {
   NativeStackNavigationProp,
@@ -11,10 +11,17 @@ type StepParams = { isEditing: true } | undefined
 export type AssessmentStepRoute = "Safety" | "Measurements" | "Preferences"
 
 export type RouteParams = Record<AssessmentStepRoute, StepParams> & {
+  Startup: undefined
   Home: undefined
   SafetyAdvice: undefined
   Results: undefined
   ProductDetail: ProductMatch & { targets: Target[]; primaryPosition: SleepPosition }
+  SavedFits: undefined
+  SavedFit: { fitId: string }
+  FollowUps: { fitId: string }
+  /** Without `followUpId` it adds a follow-up. PillowPicker returns `pickedPillow`. */
+  FollowUp: { fitId: string; followUpId?: string; pickedPillow?: TriedPillow }
+  PillowPicker: { fitId: string }
   PhotoCheck: undefined
   Account: undefined
   CloudResults: undefined

@@ -1,6 +1,7 @@
 import { useRef } from "react"
 import { Keyboard } from "react-native"
 
+import { LastMeasurementsOffer } from "@/components/assessment/LastMeasurementsOffer"
 import { MeasurementField } from "@/components/assessment/MeasurementField"
 import { StepHeader } from "@/components/assessment/StepHeader"
 import { useMeasurementForm } from "@/components/assessment/useMeasurementForm"
@@ -53,6 +54,7 @@ export function MeasurementsScreen({ navigation, route }: ScreenProps<"Measureme
       <Column gap="$md">
         <Text preset="secondary">{t("assessment.measurements.introduction")}</Text>
         <UnitSystemToggle />
+        <LastMeasurementsOffer onAccept={form.replaceValues} />
       </Column>
       <MeasurementField field="heightCm" form={form} ref={heightRef} onSubmit={handleSubmit} />
       <MeasurementField field="weightKg" form={form} ref={weightRef} onSubmit={handleSubmit} />

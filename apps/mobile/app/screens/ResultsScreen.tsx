@@ -13,6 +13,7 @@ import { EstimateHero } from "@/components/results/EstimateHero"
 import { MatchesSection } from "@/components/results/MatchesSection"
 import { MethodSection } from "@/components/results/MethodSection"
 import { RangesSection } from "@/components/results/RangesSection"
+import { SaveFitButton } from "@/components/results/SaveFitButton"
 import { Screen } from "@/components/Screen"
 import { ScreenHeader } from "@/components/ScreenHeader"
 import { Section } from "@/components/Section"
@@ -62,7 +63,11 @@ export function ResultsScreen({ navigation }: ScreenProps<"Results">) {
   }
 
   return (
-    <Screen header={header} scrollResetKey={snapshot}>
+    <Screen
+      header={header}
+      footer={<SaveFitButton snapshot={snapshot} />}
+      scrollResetKey={snapshot}
+    >
       {isPaused && <PausedNotice />}
       <EstimateHero snapshot={snapshot} />
       <RangesSection snapshot={snapshot} />

@@ -8,6 +8,7 @@ import { ErrorMessage } from "@/components/ErrorMessage"
 import { ActionRow, ListGroup } from "@/components/List"
 import { Screen } from "@/components/Screen"
 import { Section } from "@/components/Section"
+import { StoredDataSection } from "@/components/storage/StoredDataSection"
 import { UnitSystemToggle } from "@/components/UnitSystemToggle"
 import { environment } from "@/config/environment"
 import { useLocalization } from "@/i18n/localization"
@@ -46,6 +47,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           onChange={(value) => updateSettings({ appearance: value })}
         />
       </Section>
+      <StoredDataSection />
       <Section title={t("common.appName")}>
         <ListGroup>
           <ActionRow

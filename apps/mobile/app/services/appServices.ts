@@ -1,8 +1,12 @@
 import type { Locale } from "expo-localization"
+import type { ComponentType } from "react"
 
 import type { AccountServices } from "./account/accountServices"
+import type { DatePickerProps } from "./datePicker/datePicker"
 import type { PhotoServices } from "./photo/photoServices"
+import type { PickTextFile } from "./sharing/filePicker"
 import type { FileSharing } from "./sharing/fileSharing"
+import type { KeyValueStorage } from "./storage/keyValueStorage"
 
 export type DeviceLocale = Pick<Locale, "languageCode" | "regionCode">
 
@@ -10,7 +14,10 @@ export type DeviceLocale = Pick<Locale, "languageCode" | "regionCode">
 export interface AppServices {
   photo: PhotoServices
   account: AccountServices
+  storage: KeyValueStorage
   fileSharing: FileSharing
+  pickTextFile: PickTextFile
+  DatePicker: ComponentType<DatePickerProps>
   shareText(message: string): Promise<unknown>
   createId(): string
   /** In the user's order of preference. */

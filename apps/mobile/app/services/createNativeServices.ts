@@ -4,8 +4,10 @@ import { Share } from "react-native"
 import { createNativeAccountServices } from "./account/createNativeAccountServices"
 import type { AppServices } from "./appServices"
 import { createPortableServices } from "./createPortableServices"
+import { NativeDatePicker } from "./datePicker/NativeDatePicker"
 import { createNativePhotoServices } from "./photo/createNativePhotoServices"
 import { nativeFileSharing } from "./sharing/nativeFileSharing"
+import { pickNativeTextFile } from "./sharing/pickNativeTextFile"
 
 export function createNativeServices(): AppServices {
   return {
@@ -13,6 +15,8 @@ export function createNativeServices(): AppServices {
     account: createNativeAccountServices(),
     photo: createNativePhotoServices(),
     fileSharing: nativeFileSharing,
+    pickTextFile: pickNativeTextFile,
+    DatePicker: NativeDatePicker,
     // expo-sharing shares files only.
     shareText: (message) => Share.share({ message }),
     openUrl: openURL,

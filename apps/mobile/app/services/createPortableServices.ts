@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
 import { randomUUID } from "expo-crypto"
 import { getLocales } from "expo-localization"
 
@@ -7,5 +8,11 @@ import { isOnline } from "./network/isOnline"
 
 /** The services whose libraries run unchanged on a phone and in a browser. */
 export function createPortableServices() {
-  return { createId: randomUUID, getLocales, isOnline, playHaptic } satisfies Partial<AppServices>
+  return {
+    storage: AsyncStorage,
+    createId: randomUUID,
+    getLocales,
+    isOnline,
+    playHaptic,
+  } satisfies Partial<AppServices>
 }

@@ -1,7 +1,9 @@
 import {
   applyDraftChanges,
+  type Assessment,
   type AssessmentDraft,
   createDraft,
+  createRedoDraft,
   type DraftChanges,
 } from "@loftline/fit-engine"
 import { createStore } from "zustand"
@@ -10,19 +12,35 @@ export interface AssessmentState {
   draft: AssessmentDraft
   /** True after a height edit removed accepted photo values, so that the form can say why. */
   arePhotoMeasuresInvalidated: boolean
-  startAssessment(): void
+  /** True while `draft` holds answers that no saved fit has. Only such a draft is stored. */
+  isUnfinished: boolean
+  /** True once a saved fit may have `draft.id`. The next edit then takes a new ID. */
+  isIdReserved: boolean
+  /** Starts from the answers of `source`, if given. */
+  startAssessment(source?: Assessment): void
+  restoreDraft(draft: AssessmentDraft): void
   updateDraft(changes: DraftChanges): void
+  /** Runs `saveFit`, and marks the draft finished if that resolves with no edit in between. */
+  finishAssessment(saveFit: () => Promise<void>): Promise<void>
 }
 
 export function createAssessmentStore(createId: () => string) {
-  const createInitialState = () => ({
-    draft: createDraft(createId(), new Date().toISOString()),
-    arePhotoMeasuresInvalidated: false,
-  })
+  const createIdentity = () => ({ id: createId(), createdAt: new Date().toISOString() })
+
+  function createInitialState(source?: Assessment) {
+    const { id, createdAt } = createIdentity()
+    return {
+      draft: source ? createRedoDraft(source, id, createdAt) : createDraft(id, createdAt),
+      arePhotoMeasuresInvalidated: false,
+      isUnfinished: false,
+      isIdReserved: false,
+    }
+  }
 
   return createStore<AssessmentState>((set, get) => ({
     ...createInitialState(),
-    startAssessment: () => set(createInitialState()),
+    startAssessment: (source) => set(createInitialState(source)),
+    restoreDraft: (draft) => set({ draft, isUnfinished: true }),
     updateDraft(changes) {
       const previous = get()
       const draft = applyDraftChanges(previous.draft, changes)
@@ -31,7 +49,18 @@ export function createAssessmentStore(createId: () => string) {
         !("photoMeasures" in changes) &&
         (previous.arePhotoMeasuresInvalidated ||
           draft.photoMeasures !== previous.draft.photoMeasures)
-      set({ draft, arePhotoMeasuresInvalidated })
+      set({
+        draft: previous.isIdReserved ? { ...draft, ...createIdentity() } : draft,
+        arePhotoMeasuresInvalidated,
+        isUnfinished: true,
+        isIdReserved: false,
+      })
+    },
+    async finishAssessment(saveFit) {
+      const { draft } = get()
+      set({ isIdReserved: true })
+      await saveFit()
+      if (get().draft === draft) set({ isUnfinished: false })
     },
   }))
 }

@@ -1,16 +1,10 @@
-import { type Language, LANGUAGES, type UnitSystem } from "@loftline/fit-engine"
+import { LANGUAGES } from "@loftline/fit-engine"
 import { createStore } from "zustand"
 
 import type { DeviceLocale } from "@/services/appServices"
-import type { AppearancePreference } from "@/theme/colors"
+import type { Settings } from "@/services/storage/singletonRecords"
 
 const US_CUSTOMARY_REGIONS = ["US", "PR", "LR", "MM"]
-
-export interface Settings {
-  language: Language
-  unitSystem: UnitSystem
-  appearance: AppearancePreference
-}
 
 export interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): void

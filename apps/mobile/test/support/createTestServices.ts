@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto"
 
+import { NativeDatePicker } from "@/services/datePicker/NativeDatePicker"
+
+import { createMemoryStorage } from "./createMemoryStorage"
 import { createTestAccountServices } from "./createTestAccountServices"
 import { createTestPhotoServices } from "./createTestPhotoServices"
 
@@ -7,6 +10,9 @@ export function createTestServices(overrides = {}) {
   return {
     photo: createTestPhotoServices(),
     account: createTestAccountServices(),
+    storage: createMemoryStorage(),
+    pickTextFile: jest.fn(async () => null),
+    DatePicker: NativeDatePicker,
     fileSharing: {
       shareJsonFile: jest.fn(async () => undefined),
       deleteSharedFiles: jest.fn(async () => undefined),

@@ -8,7 +8,7 @@ import { useState } from "react"
 
 import { useLocalization } from "@/i18n/localization"
 import { describeMeasurementError, formatMeasurementText } from "@/i18n/measurementText"
-import { useAssessmentStore } from "@/stores/appStores"
+import { useAppStores, useAssessmentStore } from "@/stores/appStores"
 
 type Field = keyof Measurements
 
@@ -27,7 +27,8 @@ export type MeasurementForm = ReturnType<typeof useMeasurementForm>
 /** Keeps typed text apart from the draft's metric values, which only an edit can change. */
 export function useMeasurementForm() {
   const localization = useLocalization()
-  const { unitSystem } = localization
+  const { language, unitSystem } = localization
+  const stores = useAppStores()
   const draft = useAssessmentStore((state) => state.draft)
   const updateDraft = useAssessmentStore((state) => state.updateDraft)
   const [edits, setEdits] = useState<Partial<Record<Field, FieldEdit>>>({})
@@ -61,10 +62,22 @@ export function useMeasurementForm() {
     return isValid
   }
 
+  function updateProfile() {
+    const { heightCm, weightKg, headCircCm } = stores.assessment.getState().draft
+    if (heightCm === null) return
+    stores.profile.getState().setProfile({ heightCm, weightKg, headCircCm, unitSystem, language })
+  }
+
   return {
     getInput,
     setInput,
     validateField,
+
+    replaceValues(measurements: Measurements) {
+      setEdits({})
+      setVisibleErrors({})
+      updateDraft(measurements)
+    },
 
     getError(field: Field): string | null {
       const parsed = parseMeasurement(field, getInput(field), unitSystem)
@@ -72,14 +85,16 @@ export function useMeasurementForm() {
       return describeMeasurementError(field, parsed.error, localization)
     },
 
-    /** Returns the first invalid field, or `undefined` once the draft matches the form. */
+    /** Returns the first invalid field, or `undefined` once the draft and profile match the form. */
     submitForm(): Field | undefined {
       for (const field of FIELDS) {
         // Text that was invalid in the other unit system may be valid in this one.
         const typedInput = getTypedInput(field)
         if (typedInput) setInput(field, typedInput)
       }
-      return FIELDS.filter((field) => !validateField(field))[0]
+      const [invalidField] = FIELDS.filter((field) => !validateField(field))
+      if (!invalidField) updateProfile()
+      return invalidField
     },
   }
 }

@@ -1,4 +1,5 @@
 import { type FitSnapshot, getTarget, isAssessmentPaused } from "@loftline/fit-engine"
+import type { PropsWithChildren } from "react"
 
 import { useLocalization } from "@/i18n/localization"
 
@@ -6,7 +7,10 @@ import { HeroCard } from "../HeroCard"
 import { PositionDrawing } from "../illustrations/PositionDrawing"
 import { Text } from "../Text"
 
-export function EstimateHero({ snapshot: { assessment, result } }: { snapshot: FitSnapshot }) {
+export function EstimateHero({
+  snapshot: { assessment, result },
+  children,
+}: PropsWithChildren<{ snapshot: FitSnapshot }>) {
   const { t, lengthSymbol, formatRangeValue, formatSpokenRange } = useLocalization()
   const target = getTarget(result.targets, assessment.primaryPosition)
   return (
@@ -20,6 +24,7 @@ export function EstimateHero({ snapshot: { assessment, result } }: { snapshot: F
     >
       {isAssessmentPaused(assessment) && <Text preset="strong">{t("results.educationOnly")}</Text>}
       <Text preset="caption">{t("results.heroCaption")}</Text>
+      {children}
     </HeroCard>
   )
 }

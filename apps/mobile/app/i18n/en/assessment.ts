@@ -1,6 +1,13 @@
 export const assessment = {
   step: "Step %{step} of %{total}",
   updateResults: "Update results",
+  unfinished: {
+    resume: "Resume assessment",
+    resumeHint: "Pick up where you left off",
+    replaceTitle: "You have an unfinished assessment",
+    replaceBody: "Starting another one discards the answers you gave.",
+    replace: "Discard and start",
+  },
   safety: {
     title: "Safety",
     introduction: "Some symptoms need a professional, not a new pillow.",
@@ -27,6 +34,7 @@ export const assessment = {
       weightKg: "Weight (optional)",
       headCircCm: "Head circumference (optional)",
     },
+    useLast: "Use my last measurements",
     headHint: "Wrap a tape around your head, just above your eyebrows and ears.",
     error: {
       required: "Enter your height, from %{min} to %{max}.",

@@ -7,6 +7,9 @@ export const common = {
   yes: "Yes",
   no: "No",
   cancel: "Cancel",
+  close: "Close",
+  delete: "Delete",
+  tooLong: "Use %{max} characters or fewer.",
   retry: "Retry",
   linkFailure: { offline: "Connect to open this link", failed: "This link can’t be opened." },
   disclaimer: {

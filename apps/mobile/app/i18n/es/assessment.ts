@@ -4,6 +4,13 @@ import type { Translation } from "../types"
 export const assessment: Translation<typeof english> = {
   step: "Paso %{step} de %{total}",
   updateResults: "Actualizar resultados",
+  unfinished: {
+    resume: "Retomar evaluación",
+    resumeHint: "Sigue donde la dejaste",
+    replaceTitle: "Tienes una evaluación sin terminar",
+    replaceBody: "Si empiezas otra, se descartarán las respuestas que diste.",
+    replace: "Descartar y empezar",
+  },
   safety: {
     title: "Seguridad",
     introduction: "Algunos síntomas requieren un profesional, no otra almohada.",
@@ -30,6 +37,7 @@ export const assessment: Translation<typeof english> = {
       weightKg: "Peso (opcional)",
       headCircCm: "Contorno de cabeza (opcional)",
     },
+    useLast: "Usar mis últimas medidas",
     headHint: "Rodea la cabeza con una cinta métrica, justo por encima de las cejas y las orejas.",
     error: {
       required: "Escribe tu estatura, entre %{min} y %{max}.",

@@ -10,6 +10,9 @@ export const common: Translation<typeof english> = {
   yes: "Sí",
   no: "No",
   cancel: "Cancelar",
+  close: "Cerrar",
+  delete: "Eliminar",
+  tooLong: "Usa %{max} caracteres como máximo.",
   retry: "Reintentar",
   linkFailure: {
     offline: "Conéctate para abrir este enlace",

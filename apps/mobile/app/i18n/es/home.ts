@@ -6,4 +6,6 @@ export const home: Translation<typeof english> = {
   introduction:
     "Responde unas preguntas y obtén un rango de altura y una lista de almohadas reales. Sin cuenta y sin conexión.",
   newAssessment: "Nueva evaluación",
+  recentFit: "Ajuste más reciente",
+  topMatch: "Mejor opción",
 }

@@ -4,12 +4,15 @@ import { account } from "./account"
 import { assessment } from "./assessment"
 import { cloudResults } from "./cloudResults"
 import { common } from "./common"
+import { followUps } from "./followUps"
 import { help } from "./help"
 import { home } from "./home"
 import { photo } from "./photo"
 import { product } from "./product"
 import { results } from "./results"
+import { savedFits } from "./savedFits"
 import { settings } from "./settings"
+import { storage } from "./storage"
 import { units } from "./units"
 
 export const es: Translation<typeof en> = {
@@ -17,11 +20,14 @@ export const es: Translation<typeof en> = {
   assessment,
   cloudResults,
   common,
+  followUps,
   help,
   home,
   photo,
   product,
   results,
+  savedFits,
   settings,
+  storage,
   units,
 }

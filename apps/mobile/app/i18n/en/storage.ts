@@ -1,0 +1,71 @@
+export const storage = {
+  title: "Your data",
+  hint: "Fits and follow-ups are stored only on this phone, and are not part of its automatic backups. Create a backup file before you change phones or remove the app.",
+  saveFailed: "Couldn’t save. Free up some space on this phone and try again.",
+  deleteFailed: "Couldn’t delete. Try again.",
+  autosaveFailed: "Your latest changes couldn’t be stored. Free up some space on this phone.",
+  startup: {
+    slow: { title: "Opening your saved data", body: "This is taking longer than usual." },
+    failed: {
+      title: "Couldn’t open your saved data",
+      body: "Nothing was changed. Try again, or free up some space and restart your phone.",
+    },
+  },
+  unreadable: {
+    title: {
+      one: "%{count} saved item can’t be opened",
+      other: "%{count} saved items can’t be opened",
+    },
+    corrupt: "Some data is damaged.",
+    newerVersion: "Update Loftline to open data from a newer version.",
+    readFailed: "Some data couldn’t be read. Restart the app to try again.",
+    kept: "That data stays on this phone unchanged, and is left out of backup files.",
+  },
+  backup: {
+    action: "Create backup file",
+    hint: "Includes your measurements and notes, so keep it private",
+    emptyHint: "Available once you save a fit",
+    failed: "Couldn’t create the backup file. Free up some space and try again.",
+  },
+  restore: {
+    action: "Restore from backup file",
+    hint: "Shows what it will add first",
+    title: "Restore this backup?",
+    message: "It was created on %{date}. Nothing newer on this phone is replaced.",
+    noChangesTitle: "Nothing to restore",
+    noChangesMessage: "The backup from %{date} has nothing that can be added to this phone.",
+    count: {
+      addedFits: "Fits to add",
+      addedFollowUps: "Follow-ups to add",
+      updatedFits: "Fits to update",
+      updatedFollowUps: "Follow-ups to update",
+      unchanged: "Already up to date",
+      blocked: "Skipped",
+    },
+    blockedHint: "Skipped items have a copy on this phone that can’t be safely replaced.",
+    confirm: "Restore",
+    done: "Backup restored",
+    interrupted: "The restore didn’t finish. Free up some space and try again to add the rest.",
+    failureTitle: "Can’t restore this file",
+    unchanged: "Nothing on this phone was changed.",
+    failure: {
+      truncated: "The file is incomplete or was cut short. Copy it to this phone again.",
+      accountExport:
+        "This is an account export, which holds no saved fits. Choose a file named loftline-backup.",
+      notBackup: "This is not a Loftline backup. Choose a file named loftline-backup.",
+      newerVersion: "A newer version of Loftline created this backup. Update the app first.",
+      corrupt: "The backup contains damaged data. Create a new one on your other phone.",
+      tooLarge: "The file is larger than %{megabytes} MB, the limit for a backup.",
+      readFailed: "The file couldn’t be read. Download it to this phone and try again.",
+    },
+  },
+  erase: {
+    action: "Erase everything on this phone",
+    title: "Erase everything?",
+    message:
+      "This erases all of Loftline’s data on this phone: fits, follow-ups, measurements, settings and any items that can’t be opened. It can’t be undone. Backup files that you saved elsewhere are kept.",
+    confirm: "Erase",
+    done: "Everything was erased",
+    failed: "Couldn’t erase everything. Try again.",
+  },
+} as const

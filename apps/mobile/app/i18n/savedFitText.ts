@@ -1,0 +1,19 @@
+import type { Assessment, SavedFit, TriedPillow } from "@loftline/fit-engine"
+
+import type { Localization } from "./localization"
+
+export function formatDefaultFitName(assessment: Assessment, { t }: Localization): string {
+  return t("savedFits.defaultName", {
+    sleeper: t(`savedFits.sleeper.${assessment.primaryPosition}`),
+    mattress: t(`savedFits.mattress.${assessment.mattress}`),
+  })
+}
+
+export function formatFitName(fit: SavedFit, localization: Localization): string {
+  return fit.hasDefaultName ? formatDefaultFitName(fit.assessment, localization) : fit.name
+}
+
+/** The brand and model of a catalog pillow, without its variant, or the text that the user typed. */
+export function formatPillowName({ product, freeText }: TriedPillow): string {
+  return product ? `${product.brandLabel} ${product.modelName}` : (freeText ?? "")
+}

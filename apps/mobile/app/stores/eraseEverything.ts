@@ -1,0 +1,9 @@
+import type { AppServices } from "@/services/appServices"
+
+import type { AppStores } from "./appStores"
+
+/** The whole of "Erase everything on this phone". Every step can be repeated after a rejection. */
+export async function eraseEverything(stores: AppStores, services: AppServices): Promise<void> {
+  await services.fileSharing.deleteSharedFiles()
+  await stores.persistence.getState().clearStoredData()
+}
