@@ -1,0 +1,5 @@
+export * from "./auth"
+export * from "./cloudResults"
+export * from "./errors"
+export * from "./help"
+export * from "./routes"

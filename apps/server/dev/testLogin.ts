@@ -1,0 +1,1 @@
+export const TEST_LOGIN = { email: "sleeper@example.com", password: "loftline-preview" }
