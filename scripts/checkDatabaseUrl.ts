@@ -1,0 +1,3 @@
+import { requireDatabaseUrl } from "./databaseUrl"
+
+requireDatabaseUrl()
