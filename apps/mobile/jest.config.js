@@ -6,6 +6,7 @@ function createProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
     testMatch: [testMatch],
+    testPathIgnorePatterns: ["<rootDir>/test/contract/"],
     transformIgnorePatterns: [
       dependencyPattern.replace("(?!(", "(?!(@?tamagui|phosphor-react-native|"),
       ...otherPatterns,
@@ -18,6 +19,8 @@ module.exports = {
   projects: [
     createProject("ios", "<rootDir>/test/**/*.test.{ts,tsx}"),
     createProject("android", "<rootDir>/test/screens/**/*.test.tsx"),
+    // Plain Node, because the contract suite needs real HTTP.
+    { displayName: "contract", testMatch: ["<rootDir>/test/contract/*.test.ts"] },
   ],
   testTimeout: 120_000,
 }

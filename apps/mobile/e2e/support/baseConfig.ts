@@ -2,8 +2,9 @@ import path from "node:path"
 
 import type { PlaywrightTestConfig } from "@playwright/test"
 
-import { PREVIEW_BUILD_ENVIRONMENT, PREVIEW_URL } from "./environment"
+import { BROWSER_TEST_SERVER, PREVIEW_BUILD_ENVIRONMENT, PREVIEW_URL } from "./environment"
 import { getChromiumLaunchOptions } from "../../../../scripts/chromium"
+import { requireDatabaseUrl } from "../../../../scripts/databaseUrl"
 
 export const SMALL_VIEWPORT = { width: 320, height: 568 }
 export const STANDARD_VIEWPORT = { width: 390, height: 844 }
@@ -25,6 +26,15 @@ export const baseConfig: PlaywrightTestConfig = {
     viewport: STANDARD_VIEWPORT,
   },
   webServer: [
+    {
+      command: `node ${BROWSER_TEST_SERVER.nodeArguments.join(" ")}`,
+      cwd: BROWSER_TEST_SERVER.directory,
+      env: { ...BROWSER_TEST_SERVER.environment, DATABASE_URL: requireDatabaseUrl() },
+      // Lets the server drop its database.
+      gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
+      timeout: 120_000,
+      url: `${BROWSER_TEST_SERVER.url}/health`,
+    },
     {
       command: "npm run export:web && tsx e2e/support/servePreview.ts",
       cwd: path.join(__dirname, "../.."),

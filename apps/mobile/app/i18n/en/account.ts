@@ -1,1 +1,86 @@
-export const account = { title: "Account" } as const
+export const account = {
+  title: "Account",
+  introduction: {
+    signIn: "Optional, to see your cloud results. Fits on this phone are never uploaded.",
+    signUp: "No email verification needed. Fits on this phone are never uploaded.",
+    recover: "Enter the recovery code you saved, and choose a new password.",
+  },
+  heading: { signIn: "Sign in", signUp: "Create an account", recover: "Reset your password" },
+  submit: { signIn: "Sign in", signUp: "Create account", recover: "Set new password" },
+  switchTo: { signIn: "Back to sign-in", signUp: "Create an account", recover: "Forgot password" },
+  field: {
+    email: "Email",
+    password: "Password",
+    newPassword: "New password",
+    recoveryCode: "Recovery code",
+  },
+  passwordHint: "At least %{min} characters.",
+  showPassword: "Show password",
+  hidePassword: "Hide password",
+  invalid: {
+    email: "Enter an email address, like name@example.com.",
+    password: "Enter your password.",
+    newPassword: "Choose a password of %{min} to %{max} characters.",
+    recoveryCode: "Enter all %{length} letters and digits of your code.",
+  },
+  providers: {
+    title: "Other ways to sign in",
+    loading: "Loading sign-in options",
+    continueWith: "Continue with %{provider}",
+    name: { apple: "Apple", google: "Google", microsoft: "Microsoft", email: "email" },
+  },
+  connection: {
+    title: "Sign-in needs a connection",
+    signIn: "Assessments and saved fits still work offline.",
+    export: "Your data was not exported. Reconnect and try again.",
+    deletion: "The deletion was not confirmed. Reconnect and try again.",
+  },
+  failure: {
+    invalidCredentials: "That email and password don’t match.",
+    emailTaken: "This email already has an account. Sign in instead.",
+    passwordTooCommon: "That password is too easy to guess. Choose another.",
+    invalidRecoveryCode: "That email and recovery code don’t match.",
+    rateLimited: "Too many attempts. Wait 15 minutes and try again.",
+    shareFailed: "The file couldn’t be shared. Check your free storage and try again.",
+    provider: "Sign-in with %{provider} didn’t finish. Try again.",
+    unexpected: "Something went wrong. Try again.",
+  },
+  notice: {
+    sessionEnded: {
+      title: "You were signed out",
+      message: "Sign in again to see your cloud results.",
+    },
+    sessionNotStored: {
+      title: "This phone couldn’t save your sign-in",
+      message: "You will be signed out when the app closes.",
+    },
+    accountDeleted: {
+      title: "Your account was deleted",
+      message: "The fits saved on this phone are still here.",
+    },
+  },
+  recovery: {
+    heading: "Save your recovery code",
+    message: "You need it if you forget your password, and it is shown only once.",
+    advice: "Keep it in a password manager or on paper. It replaces any earlier code.",
+    copy: "Copy code",
+    copied: "Code copied",
+    copyFailed: "The code couldn’t be copied. Write it down instead.",
+    confirm: "I saved my code",
+  },
+  signedInWith: "Signed in with %{provider}",
+  accountId: "Account ID",
+  dataSection: "Your data",
+  export: "Export my data",
+  exportNote: "Account and cloud results only. Fits on this phone are never uploaded.",
+  exporting: "Preparing your file…",
+  signOut: "Sign out",
+  deletion: {
+    open: "Delete account",
+    title: "Delete your account?",
+    message:
+      "This permanently removes your sign-in and cloud results. Fits saved on this phone stay.",
+    instruction: "Type “DELETE” to confirm",
+    confirm: "Delete permanently",
+  },
+} as const

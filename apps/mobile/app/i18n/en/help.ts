@@ -1,1 +1,5 @@
-export const help = { title: "Help" } as const
+export const help = {
+  title: "Help",
+  loading: "Loading help",
+  connection: "Help needs a connection",
+} as const

@@ -1,4 +1,8 @@
 import type { help as english } from "../en/help"
 import type { Translation } from "../types"
 
-export const help: Translation<typeof english> = { title: "Ayuda" }
+export const help: Translation<typeof english> = {
+  title: "Ayuda",
+  loading: "Cargando la ayuda",
+  connection: "Necesitas conexión para ver la ayuda",
+}
