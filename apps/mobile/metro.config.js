@@ -1,4 +1,11 @@
+const { existsSync } = require("node:fs")
+const path = require("node:path")
+
 const { getDefaultConfig } = require("expo/metro-config")
+
+if (!existsSync(path.join(__dirname, "assets/models"))) {
+  throw new Error("apps/mobile/assets/models is missing. Run `npm run postinstall` at the root.")
+}
 
 const config = getDefaultConfig(__dirname)
 config.resolver.assetExts.push("tflite")
