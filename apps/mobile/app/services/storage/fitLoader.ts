@@ -5,6 +5,8 @@ import { createFollowUpRepository, groupFollowUpKeysByFitId } from "./followUpRe
 import type { KeyValueStorage, UnreadableRecord } from "./keyValueStorage"
 
 const FITS_PER_BATCH = 5
+/** Keeps the remaining batches from competing with the first render of Home. */
+const BACKGROUND_READ_DELAY_MS = 500
 
 export interface FitRecords {
   fits: SavedFit[]
@@ -47,8 +49,9 @@ export async function openFitLoader(storage: KeyValueStorage, keys: readonly str
     async readRemainingBatches(): Promise<FitBatch[]> {
       const batches = []
       for (let offset = FITS_PER_BATCH; offset < references.length; offset += FITS_PER_BATCH) {
-        // Yields to rendering and touch events.
-        await new Promise((resolve) => setTimeout(resolve, 0))
+        // A zero delay still yields to rendering and touch events.
+        const delayMs = batches.length === 0 ? BACKGROUND_READ_DELAY_MS : 0
+        await new Promise((resolve) => setTimeout(resolve, delayMs))
         batches.push(await readBatch(offset))
       }
       return batches
