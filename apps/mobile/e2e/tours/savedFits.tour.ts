@@ -1,5 +1,7 @@
 import { createCatalogPillow } from "@loftline/fit-engine"
 
+import { BACKGROUND_READ_DELAY_MS } from "@/services/storage/fitLoader"
+
 import {
   buildFit,
   buildFollowUp,
@@ -67,6 +69,20 @@ test("the saved fit screens are translated, accessible and unclipped", async ({
   await pressDialogButton(app, t("common.cancel"))
   await getVisibleItems(app, "fit-card").last().click()
   await auditScreen("saved-fit-paused")
+
+  // Dropping the timer of the background read holds the list in its loading state.
+  await app.page.addInitScript((droppedDelayMs) => {
+    const { setTimeout: startTimer } = window
+    window.setTimeout = (callback, delayMs) =>
+      delayMs === droppedDelayMs ? 0 : startTimer(callback, delayMs)
+  }, BACKGROUND_READ_DELAY_MS)
+  await launchWithEntries(
+    app,
+    encodeEntries(Array.from({ length: 6 }, (_, index) => buildFit(index))),
+  )
+  await app.pressButton(t("savedFits.title"))
+  await expect(app.page.getByLabel(t("savedFits.loading"))).toBeVisible()
+  await auditScreen("saved-fits-loading")
 })
 
 test("the follow-up screens are translated, accessible and unclipped", async ({
@@ -102,6 +118,14 @@ test("the follow-up screens are translated, accessible and unclipped", async ({
   await auditScreen("follow-up-save-failed")
   await app.pressButton(t("followUps.delete.action"))
   await auditScreen("follow-up-delete")
+  await pressDialogButton(app, t("common.delete"))
+  for (let deletedCount = 1; deletedCount < followUps.length; deletedCount++) {
+    await getVisibleItems(app, "follow-up-card").first().click()
+    await app.pressButton(t("followUps.delete.action"))
+    await pressDialogButton(app, t("common.delete"))
+  }
+  await app.expectScreen(t("followUps.title"))
+  await auditScreen("follow-ups-empty")
 })
 
 test("the storage dialogs and errors are translated, accessible and unclipped", async ({

@@ -6,7 +6,7 @@ import type { KeyValueStorage, UnreadableRecord } from "./keyValueStorage"
 
 const FITS_PER_BATCH = 5
 /** Keeps the remaining batches from competing with the first render of Home. */
-const BACKGROUND_READ_DELAY_MS = 500
+export const BACKGROUND_READ_DELAY_MS = 500
 
 export interface FitRecords {
   fits: SavedFit[]
