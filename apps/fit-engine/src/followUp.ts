@@ -1,9 +1,11 @@
 import type { Product } from "./catalog/product"
+import { normalizeSearchText } from "./productSearch"
 import { sortDescending } from "./savedFit"
 import { countCharacters, type TextError, validateRequiredText } from "./text"
 
 export const COMFORT_LEVELS = [1, 2, 3, 4, 5] as const
 export const STIFFNESS_LEVELS = [0, 1, 2, 3] as const
+export const HEIGHT_FEEDBACKS = ["tooLow", "aboutRight", "tooHigh"] as const
 export const MAX_NOTE_LENGTH = 500
 export const MAX_FREE_TEXT_LENGTH = 80
 
@@ -21,6 +23,9 @@ export interface FollowUpAnswers extends TriedPillow {
   date: string
   comfort: (typeof COMFORT_LEVELS)[number]
   stiffness: (typeof STIFFNESS_LEVELS)[number]
+  heightFeedback: (typeof HEIGHT_FEEDBACKS)[number] | null
+  /** The pillow's compressed height. */
+  measuredHeightCm: number | null
   note: string
 }
 
@@ -56,6 +61,11 @@ export function createCatalogPillow(product: Product): TriedPillow {
 
 export function createFreeTextPillow(freeText: string): TriedPillow {
   return { variantId: null, product: null, freeText: freeText.trim() }
+}
+
+/** Equal for one catalog variant, or for names that differ only in case, accents and spacing. */
+export function getPillowKey({ variantId, freeText }: TriedPillow): string {
+  return variantId ?? `freeText:${normalizeSearchText(freeText ?? "").replace(/\s/g, "")}`
 }
 
 export function validateFreeText(freeText: string): TextError | undefined {

@@ -1,7 +1,7 @@
 import type { Product } from "./catalog/product"
 
 /** Removes case, accents and the punctuation that keyboards and brands write inconsistently. */
-function normalizeSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")

@@ -1,4 +1,4 @@
-import { FLOAT_TOLERANCE } from "./math"
+import { getSortKey } from "./math"
 import { isAssessmentPaused } from "./safety"
 import {
   createScoringCriteria,
@@ -19,11 +19,6 @@ interface Candidate {
   score: number
   scoreKey: number
   nameKey: string
-}
-
-/** Scores that differ only by floating-point error get the same key, and therefore tie. */
-export function getScoreKey(score: number): number {
-  return Math.round(score / FLOAT_TOLERANCE)
 }
 
 // `localeCompare` differs between Hermes, V8 and JavaScriptCore.
@@ -62,7 +57,7 @@ export function rankCatalog(
     for (const variant of model.variants) {
       if (isVariantExcluded(variant, assessment)) continue
       const score = scoreVariant(variant, criteria)
-      const candidate = { variant, score, scoreKey: getScoreKey(score), nameKey }
+      const candidate = { variant, score, scoreKey: getSortKey(score), nameKey }
       if (cutoff && compareCandidates(candidate, cutoff) > 0) continue
       if (candidates.push(candidate) >= 2 * limit) truncateCandidates()
     }

@@ -5,12 +5,13 @@ export const CM_PER_INCH = 2.54
 export const KG_PER_POUND = 0.45359237
 export const INCHES_PER_FOOT = 12
 
-/** `standard` is for headline values; `fine` is for the calculation breakdown. */
-export type LengthPrecision = "standard" | "fine"
+/** `standard` is for headlines, `fine` for the calculation breakdown, `input` for typed values. */
+export type LengthPrecision = "standard" | "fine" | "input"
 
 export const LENGTH_STEPS: Record<LengthPrecision, Record<UnitSystem, number>> = {
   standard: { metric: 0.5, us: 0.25 },
   fine: { metric: 0.1, us: 0.1 },
+  input: { metric: 0.01, us: 0.01 },
 }
 
 /** Returns centimetres or inches, rounded for display. */

@@ -61,6 +61,7 @@ const modelSchema = z.strictObject({
   manufacturerUrl: z.url({ protocol: /^https$/ }),
   urlKind: z.enum(URL_KINDS),
   urlSource: sourceSchema.optional(),
+  urlLanguage: z.literal("zh").optional(),
   sourceMarket: textSchema,
   fillMaterials: z.array(textSchema).min(1),
   coverMaterials: z.array(textSchema).min(1).nullable(),

@@ -11,7 +11,7 @@ const FIBER: RetentionByFirmness = { 1: 0.3, 2: 0.35, 3: 0.45, 4: 0.55, 5: 0.6 }
 const HULLS: RetentionByFirmness = { 1: 0.95, 2: 0.95, 3: 0.95, 4: 0.95, 5: 0.95 }
 
 /** The assumed fraction of the loft that remains under a head; see docs/catalog.md. */
-export const LOFT_RETENTION: Record<Fill, RetentionByFirmness> = {
+const LOFT_RETENTION: Record<Fill, RetentionByFirmness> = {
   memoryFoam: SOLID,
   foam: SOLID,
   latex: SOLID,
@@ -42,4 +42,14 @@ export function estimateCompressedHeightCm(
   firmness: PillowFirmness,
 ): number {
   return roundToStep(loftCm * LOFT_RETENTION[fill][firmness], 0.1)
+}
+
+/** The lofts on a label that would compress into `range`. */
+export function estimateLoftRange(
+  range: HeightRange,
+  fill: Fill,
+  firmness: PillowFirmness,
+): HeightRange {
+  const retention = LOFT_RETENTION[fill][firmness]
+  return { minCm: range.minCm / retention, maxCm: range.maxCm / retention }
 }

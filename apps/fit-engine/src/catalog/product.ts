@@ -10,6 +10,7 @@ export interface Product {
   variantLabel: Record<Language, string>
   manufacturerUrl: string
   urlKind: SourcedModel["urlKind"]
+  urlLanguage?: SourcedModel["urlLanguage"]
   compressedHeightCm: number
   loftCm: number
   loftKind: PublishedLoft["kind"]
@@ -36,6 +37,7 @@ export function createProduct(model: SourcedModel, variant: SourcedVariant): Pro
     variantLabel: { en: variant.label, es: variant.labelEs },
     manufacturerUrl: model.manufacturerUrl,
     urlKind: model.urlKind,
+    urlLanguage: model.urlLanguage,
     compressedHeightCm: variant.compressedHeightCm,
     loftCm: variant.loftCm,
     loftKind: variant.publishedLoft.kind,

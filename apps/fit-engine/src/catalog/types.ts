@@ -48,6 +48,8 @@ export interface SourcedModel extends CatalogModel {
   urlKind: (typeof URL_KINDS)[number]
   /** The source that states `manufacturerUrl`; absent when none was recorded. */
   urlSource?: FactSource
+  /** Set when the page is in neither English nor Spanish. */
+  urlLanguage?: "zh"
   sourceMarket: string
   fillMaterials: string[]
   coverMaterials: string[] | null

@@ -7,14 +7,14 @@ function CardSeparator() {
   return <Column paddingTop="$md" />
 }
 
-/** A virtualized list of cards that fills a `Screen` with `scrollable={false}`. */
-export function CardList<Item extends { id: string }>(props: FlatListProps<Item>) {
+/** A virtualized list of cards that fills a `Screen` with `scrollable={false}`, keyed by `id`. */
+export function CardList<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
       contentContainerStyle={SCREEN_PADDING}
       initialNumToRender={7}
       ItemSeparatorComponent={CardSeparator}
-      keyExtractor={(item) => item.id}
+
       windowSize={7}
       {...props}
     />

@@ -2,7 +2,10 @@ import type { Fill, Material, Product } from "@loftline/fit-engine"
 
 import type { Localization } from "./localization"
 
-export function formatProductName(product: Product, { language }: Localization): string {
+export function formatProductName(
+  product: Pick<Product, "brandLabel" | "modelName" | "variantLabel">,
+  { language }: Localization,
+): string {
   return `${product.brandLabel} ${product.modelName}, ${product.variantLabel[language]}`
 }
 

@@ -1,6 +1,7 @@
 import type { Assessment, SavedFit, TriedPillow } from "@loftline/fit-engine"
 
 import type { Localization } from "./localization"
+import { formatProductName } from "./productText"
 
 export function formatDefaultFitName(assessment: Assessment, { t }: Localization): string {
   return t("savedFits.defaultName", {
@@ -16,4 +17,8 @@ export function formatFitName(fit: SavedFit, localization: Localization): string
 /** The brand and model of a catalog pillow, without its variant, or the text that the user typed. */
 export function formatPillowName({ product, freeText }: TriedPillow): string {
   return product ? `${product.brandLabel} ${product.modelName}` : (freeText ?? "")
+}
+
+export function formatFullPillowName(pillow: TriedPillow, localization: Localization): string {
+  return pillow.product ? formatProductName(pillow.product, localization) : formatPillowName(pillow)
 }

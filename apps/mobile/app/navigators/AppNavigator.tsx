@@ -3,14 +3,22 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { hide as hideSplashScreen } from "expo-splash-screen"
 import { useReducedMotion } from "react-native-reanimated"
 
+import { ErrorBoundary } from "@/components/ErrorBoundary"
+import { AboutScreen } from "@/screens/AboutScreen"
 import { AccountScreen } from "@/screens/AccountScreen"
+import { AllMatchesScreen } from "@/screens/AllMatchesScreen"
 import { CloudResultsScreen } from "@/screens/CloudResultsScreen"
+import { ComparePickerScreen } from "@/screens/ComparePickerScreen"
+import { CompareScreen } from "@/screens/CompareScreen"
+import { ErrorScreen } from "@/screens/ErrorScreen"
 import { FollowUpScreen } from "@/screens/FollowUpScreen"
 import { FollowUpsScreen } from "@/screens/FollowUpsScreen"
 import { HelpScreen } from "@/screens/HelpScreen"
 import { HomeScreen } from "@/screens/HomeScreen"
+import { LicenseScreen } from "@/screens/LicenseScreen"
 import { MeasurementsScreen } from "@/screens/MeasurementsScreen"
 import { PhotoCheckScreen } from "@/screens/PhotoCheckScreen"
+import { PillowCheckScreen } from "@/screens/PillowCheckScreen"
 import { PillowPickerScreen } from "@/screens/PillowPickerScreen"
 import { PreferencesScreen } from "@/screens/PreferencesScreen"
 import { ProductDetailScreen } from "@/screens/ProductDetailScreen"
@@ -43,7 +51,12 @@ export function AppNavigator() {
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <Stack.Navigator screenOptions={{ animation, headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ animation, headerShown: false }}
+        screenLayout={({ children }) => (
+          <ErrorBoundary fallback={<ErrorScreen />}>{children}</ErrorBoundary>
+        )}
+      >
         {/* The first screen is the initial route, and removing it resets the stack to Home. */}
         {!isDataReady && <Stack.Screen name="Startup" component={StartupScreen} />}
         <Stack.Screen name="Home" component={HomeScreen} />
@@ -53,6 +66,10 @@ export function AppNavigator() {
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Results" component={ResultsScreen} />
         <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+        <Stack.Screen name="AllMatches" component={AllMatchesScreen} />
+        <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="PillowCheck" component={PillowCheckScreen} />
         <Stack.Screen name="SavedFits" component={SavedFitsScreen} />
         <Stack.Screen name="SavedFit" component={SavedFitScreen} />
         <Stack.Screen name="FollowUps" component={FollowUpsScreen} />
@@ -61,6 +78,8 @@ export function AppNavigator() {
         <Stack.Screen name="PhotoCheck" component={PhotoCheckScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="CloudResults" component={CloudResultsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="License" component={LicenseScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -1,4 +1,4 @@
-import { isAssessmentPaused } from "@loftline/fit-engine"
+import { createFreeTextPillow, isAssessmentPaused } from "@loftline/fit-engine"
 import { useEffect, useState } from "react"
 
 import { Button } from "@/components/Button"
@@ -15,7 +15,7 @@ import { useFollowUps, useSavedFit, useSavedFitsStore, useToastStore } from "@/s
 import { useAsyncAction } from "@/utils/useAsyncAction"
 
 export function FollowUpScreen({ navigation, route }: ScreenProps<"FollowUp">) {
-  const { fitId, pickedPillow } = route.params
+  const { fitId, pickedPillow, measuredHeightCm } = route.params
   const { t } = useLocalization()
   const { createId } = useServices()
   const fit = useSavedFit(fitId)
@@ -26,11 +26,15 @@ export function FollowUpScreen({ navigation, route }: ScreenProps<"FollowUp">) {
   const [followUpId] = useState(() => route.params.followUpId ?? createId())
   const [original] = useState(() => followUps.find(({ id }) => id === followUpId))
   const [isFinished, setIsFinished] = useState(false)
+  const measuredPillow = measuredHeightCm
+    ? createFreeTextPillow(t("followUps.ownPillow"))
+    : undefined
   const form = useFollowUpForm({
     original,
-    latestPillow: followUps[0],
+    latestPillow: followUps[0] ?? measuredPillow,
     pickedPillow,
-    isCatalogAllowed: fit !== undefined && !isAssessmentPaused(fit.assessment),
+    measuredHeightCm,
+    isPaused: !fit || isAssessmentPaused(fit.assessment),
   })
   const { runAction, isPending, hasFailed } = useAsyncAction(async () => {
     const answers = form.submitForm()

@@ -30,6 +30,11 @@ export function ProductDetailScreen({ route }: ScreenProps<"ProductDetail">) {
       footer={
         <>
           <ErrorMessage message={linkError} />
+          {product.urlLanguage && (
+            <Text preset="caption" textAlign="center">
+              {t(`product.urlLanguage.${product.urlLanguage}`)}
+            </Text>
+          )}
           <Button
             icon={ArrowSquareOutIcon}
             label={t("product.openPage")}

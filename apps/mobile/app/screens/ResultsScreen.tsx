@@ -7,9 +7,11 @@ import { PausedNotice } from "@/components/assessment/PausedNotice"
 import { Button, IconButton } from "@/components/Button"
 import { DeferredContent } from "@/components/DeferredContent"
 import { EmptyState } from "@/components/EmptyState"
+import { AllMatchesRow } from "@/components/results/AllMatchesRow"
 import { AnswersSection } from "@/components/results/AnswersSection"
 import { Disclaimer } from "@/components/results/Disclaimer"
 import { EstimateHero } from "@/components/results/EstimateHero"
+import { FitToolsSection } from "@/components/results/FitToolsSection"
 import { MatchesSection } from "@/components/results/MatchesSection"
 import { MethodSection } from "@/components/results/MethodSection"
 import { RangesSection } from "@/components/results/RangesSection"
@@ -73,6 +75,8 @@ export function ResultsScreen({ navigation }: ScreenProps<"Results">) {
       <RangesSection snapshot={snapshot} />
       <DeferredContent>
         {!isPaused && <MatchesSection snapshot={snapshot} emptyAction={editPreferencesButton} />}
+        <AllMatchesRow snapshot={snapshot} />
+        <FitToolsSection snapshot={snapshot} />
         <MethodSection snapshot={snapshot} />
         <AnswersSection assessment={snapshot.assessment} onEdit={editStep} />
         <Section title={t("units.label")}>

@@ -1,6 +1,7 @@
 import { LANGUAGES } from "@loftline/fit-engine"
 import { ArrowSquareOutIcon } from "phosphor-react-native/src/icons/ArrowSquareOut"
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart"
+import { InfoIcon } from "phosphor-react-native/src/icons/Info"
 import { QuestionIcon } from "phosphor-react-native/src/icons/Question"
 
 import { RadioGroup } from "@/components/Choice"
@@ -54,6 +55,12 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             icon={QuestionIcon}
             title={t("help.title")}
             onPress={() => navigation.navigate("Help")}
+          />
+          <ActionRow
+            icon={InfoIcon}
+            title={t("about.title")}
+            subtitle={t("about.subtitle")}
+            onPress={() => navigation.navigate("About")}
           />
           {donationUrl && (
             <ActionRow

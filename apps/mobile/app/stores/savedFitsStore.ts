@@ -2,6 +2,7 @@ import {
   createSavedFit,
   type FitSnapshot,
   type FollowUp,
+  groupBy,
   type FollowUpAnswers,
   getNextUpdatedAt,
   type SavedFit,
@@ -16,7 +17,6 @@ import { createFitRepository } from "@/services/storage/fitRepository"
 import { createFollowUpRepository } from "@/services/storage/followUpRepository"
 import type { KeyValueStorage, UnreadableRecord } from "@/services/storage/keyValueStorage"
 import type { EnqueueTask } from "@/utils/createTaskQueue"
-import { groupBy } from "@/utils/groupBy"
 
 /** Each action changes the state only after its write has succeeded, and rejects otherwise. */
 export interface SavedFitsState {

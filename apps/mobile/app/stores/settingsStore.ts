@@ -15,7 +15,12 @@ export function getDefaultSettings(locales: DeviceLocale[]): Settings {
     LANGUAGES.filter((supported) => supported === locale.languageCode),
   )
   const usesUsUnits = US_CUSTOMARY_REGIONS.includes(locales[0]?.regionCode ?? "")
-  return { language, unitSystem: usesUsUnits ? "us" : "metric", appearance: "system" }
+  return {
+    language,
+    unitSystem: usesUsUnits ? "us" : "metric",
+    appearance: "system",
+    invitationDismissedOn: null,
+  }
 }
 
 export function createSettingsStore(locales: DeviceLocale[]) {

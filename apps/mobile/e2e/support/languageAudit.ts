@@ -35,6 +35,8 @@ export async function findEnglishTexts(page) {
     const translatableText = productNames
       .reduce((remainder, name) => remainder.replaceAll(name, " "), text)
       .replace(/\S+@\S+/g, " ")
+      // In a Spanish date, "may" abbreviates "mayo".
+      .replace(/may \d{4}/g, " ")
     return listWords(translatableText).some((word) => englishOnlyWords.has(word))
   })
 }

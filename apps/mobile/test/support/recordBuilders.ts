@@ -52,6 +52,8 @@ export function buildFollowUp(
     ...createFreeTextPillow("Nube"),
     comfort: 4,
     stiffness: 1,
+    heightFeedback: null,
+    measuredHeightCm: null,
     note: "",
     ...overrides,
   }

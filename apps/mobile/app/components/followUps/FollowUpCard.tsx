@@ -15,12 +15,19 @@ import { RatingMeter } from "./RatingMeter"
 
 export const FollowUpCard = memo(function FollowUpCard({ followUp }: { followUp: FollowUp }) {
   const navigation = useAppNavigation()
-  const { t, language, formatDate } = useLocalization()
+  const { t, language, formatDate, formatLength } = useLocalization()
   const palette = usePalette()
-  const { id, fitId, comfort, stiffness, note } = followUp
+  const { id, fitId, comfort, stiffness, heightFeedback, measuredHeightCm, note } = followUp
   const date = formatDate(followUp.date)
   const pillowName = formatPillowName(followUp)
   const variantLabel = followUp.product?.variantLabel[language]
+  const heightSummary = [
+    heightFeedback && t(`followUps.heightFeedback.option.${heightFeedback}`),
+    measuredHeightCm &&
+      t("followUps.measuredHeight.value", { height: formatLength(measuredHeightCm) }),
+  ]
+    .filter(Boolean)
+    .join(" · ")
   const ratings = [
     {
       label: t("followUps.comfort.label"),
@@ -42,7 +49,9 @@ export const FollowUpCard = memo(function FollowUpCard({ followUp }: { followUp:
   return (
     <Touchable
       role="button"
-      label={[date, pillowName, variantLabel, ...spokenRatings, note].filter(Boolean).join(". ")}
+      label={[date, pillowName, variantLabel, ...spokenRatings, heightSummary, note]
+        .filter(Boolean)
+        .join(". ")}
       accessibilityHint={t("followUps.editTitle")}
       testID="follow-up-card"
       onPress={() => navigation.navigate("FollowUp", { fitId, followUpId: id })}
@@ -62,6 +71,7 @@ export const FollowUpCard = memo(function FollowUpCard({ followUp }: { followUp:
             <RatingMeter key={rating.label} {...rating} />
           ))}
         </Row>
+        {heightSummary ? <Text preset="captionStrong">{heightSummary}</Text> : null}
         {note.trim() ? <Text preset="caption">{note}</Text> : null}
       </Card>
     </Touchable>

@@ -7,6 +7,7 @@ import {
 
 import { useLocalization } from "@/i18n/localization"
 
+import { HeightFields } from "./HeightFields"
 import { DateField } from "../DateField"
 import { TextField } from "../TextField"
 import { PillowField } from "./PillowField"
@@ -48,6 +49,7 @@ export function FollowUpFields({ form, onOpenPillowPicker }: FollowUpFieldsProps
         value={values.stiffness}
         onChange={(stiffness) => updateValues({ stiffness })}
       />
+      {!form.isPaused && <HeightFields form={form} />}
       {/* No `maxLength`: it would cut pasted text silently, and counts an emoji twice. */}
       <TextField
         label={t("followUps.note.label")}

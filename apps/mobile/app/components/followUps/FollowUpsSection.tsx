@@ -1,9 +1,11 @@
+import type { SavedFit } from "@loftline/fit-engine"
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars"
 
 import { useLocalization } from "@/i18n/localization"
 import { useAppNavigation } from "@/navigators/routes"
 import { useFollowUps } from "@/stores/appStores"
 
+import { FollowUpInsights } from "./FollowUpInsights"
 import { ActionRow, ListGroup } from "../List"
 import { Notice } from "../Notice"
 import { Section } from "../Section"
@@ -12,10 +14,10 @@ import { FollowUpCard } from "./FollowUpCard"
 const PREVIEW_COUNT = 3
 
 /** The latest follow-ups of a fit, with a link to the virtualized list of all of them. */
-export function FollowUpsSection({ fitId }: { fitId: string }) {
+export function FollowUpsSection({ fit }: { fit: SavedFit }) {
   const navigation = useAppNavigation()
   const { t } = useLocalization()
-  const followUps = useFollowUps(fitId)
+  const followUps = useFollowUps(fit.id)
   return (
     <Section title={t("followUps.title")}>
       {followUps.length === 0 && (
@@ -25,6 +27,7 @@ export function FollowUpsSection({ fitId }: { fitId: string }) {
           message={t("followUps.emptyBody")}
         />
       )}
+      <FollowUpInsights assessment={fit.assessment} followUps={followUps} />
       {followUps.slice(0, PREVIEW_COUNT).map((followUp) => (
         <FollowUpCard key={followUp.id} followUp={followUp} />
       ))}
@@ -32,7 +35,7 @@ export function FollowUpsSection({ fitId }: { fitId: string }) {
         <ListGroup>
           <ActionRow
             title={t("followUps.showAll", { count: followUps.length })}
-            onPress={() => navigation.navigate("FollowUps", { fitId })}
+            onPress={() => navigation.navigate("FollowUps", { fitId: fit.id })}
           />
         </ListGroup>
       )}

@@ -20,7 +20,7 @@ export function PillowField({ form, onOpenPicker }: { form: FollowUpForm; onOpen
       label={t("followUps.pillow.label")}
       error={errors.pillow && errorMessages[errors.pillow]}
     >
-      {form.isCatalogAllowed && (
+      {!form.isPaused && (
         <RadioGroup
           label={t("followUps.pillow.label")}
           options={PILLOW_SOURCES}

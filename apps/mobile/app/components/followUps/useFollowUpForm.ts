@@ -2,12 +2,16 @@ import {
   createFreeTextPillow,
   type FollowUp,
   type FollowUpDraft,
+  type ParsedMeasurement,
   parseFollowUpDraft,
+  parseQuantity,
+  PILLOW_HEIGHT_LIMITS,
   type TriedPillow,
 } from "@loftline/fit-engine"
 import { useState } from "react"
 
-import { formatLocalDate } from "@/utils/localDate"
+import { useLocalization } from "@/i18n/localization"
+import { useToday } from "@/utils/useToday"
 
 export const PILLOW_SOURCES = ["catalog", "freeText"] as const
 
@@ -15,6 +19,8 @@ export const PILLOW_SOURCES = ["catalog", "freeText"] as const
 interface FormValues extends FollowUpDraft {
   pillowSource: (typeof PILLOW_SOURCES)[number]
   freeText: string
+  /** `null` until edited, so that an untouched `measuredHeightCm` is never converted back. */
+  measuredHeightText: string | null
 }
 
 interface FollowUpFormOptions {
@@ -24,7 +30,10 @@ interface FollowUpFormOptions {
   latestPillow: TriedPillow | undefined
   /** The pillow picker's result, applied whenever it changes. */
   pickedPillow: TriedPillow | undefined
-  isCatalogAllowed: boolean
+  /** A new follow-up starts with this measurement. */
+  measuredHeightCm: number | undefined
+  /** A paused fit takes no catalog pillow and no height details. */
+  isPaused: boolean
 }
 
 function getPillowValues({ variantId, product, freeText }: TriedPillow): Partial<FormValues> {
@@ -34,14 +43,17 @@ function getPillowValues({ variantId, product, freeText }: TriedPillow): Partial
 }
 
 function createInitialValues(options: FollowUpFormOptions, today: string): FormValues {
-  const { original, latestPillow, isCatalogAllowed } = options
+  const { original, latestPillow, isPaused } = options
   const pillow = original ?? latestPillow
   return {
     date: original?.date ?? today,
     comfort: original?.comfort ?? null,
     stiffness: original?.stiffness ?? null,
+    heightFeedback: original?.heightFeedback ?? null,
+    measuredHeightCm: original?.measuredHeightCm ?? options.measuredHeightCm ?? null,
+    measuredHeightText: null,
     note: original?.note ?? "",
-    pillowSource: isCatalogAllowed ? "catalog" : "freeText",
+    pillowSource: isPaused ? "freeText" : "catalog",
     variantId: null,
     product: null,
     freeText: "",
@@ -49,7 +61,11 @@ function createInitialValues(options: FollowUpFormOptions, today: string): FormV
   }
 }
 
-function createFollowUpDraft({ pillowSource, ...values }: FormValues): FollowUpDraft {
+function createFollowUpDraft({
+  pillowSource,
+  measuredHeightText,
+  ...values
+}: FormValues): FollowUpDraft {
   return pillowSource === "catalog"
     ? { ...values, freeText: null }
     : { ...values, ...createFreeTextPillow(values.freeText) }
@@ -58,8 +74,9 @@ function createFollowUpDraft({ pillowSource, ...values }: FormValues): FollowUpD
 export type FollowUpForm = ReturnType<typeof useFollowUpForm>
 
 export function useFollowUpForm(options: FollowUpFormOptions) {
-  const { pickedPillow, isCatalogAllowed } = options
-  const today = formatLocalDate(new Date())
+  const { pickedPillow, isPaused } = options
+  const { unitSystem } = useLocalization()
+  const today = useToday()
   const [initialValues] = useState(() => createInitialValues(options, today))
   const [values, setValues] = useState(initialValues)
   const [appliedPillow, setAppliedPillow] = useState(pickedPillow)
@@ -76,7 +93,16 @@ export function useFollowUpForm(options: FollowUpFormOptions) {
 
   // An entry written in a time zone further east stays editable.
   const maximumDate = initialValues.date > today ? initialValues.date : today
-  const { answers, errors } = parseFollowUpDraft(createFollowUpDraft(values), maximumDate)
+  const { answers: draftAnswers, errors } = parseFollowUpDraft(
+    createFollowUpDraft(values),
+    maximumDate,
+  )
+  const height: ParsedMeasurement =
+    values.measuredHeightText === null
+      ? { ok: true, value: values.measuredHeightCm }
+      : parseQuantity(values.measuredHeightText, PILLOW_HEIGHT_LIMITS, unitSystem)
+  const answers =
+    draftAnswers && height.ok ? { ...draftAnswers, measuredHeightCm: height.value } : null
   const visibleErrors: typeof errors = wasSubmitted
     ? errors
     : { date: errors.date, note: errors.note }
@@ -85,10 +111,13 @@ export function useFollowUpForm(options: FollowUpFormOptions) {
     values,
     updateValues,
     maximumDate,
-    isCatalogAllowed,
+    isPaused,
     errors: visibleErrors,
+    isHeightInvalid: wasSubmitted && !height.ok,
     isRejected: wasSubmitted && answers === null,
-    isDirty: JSON.stringify(values) !== JSON.stringify(initialValues),
+    isDirty:
+      options.measuredHeightCm !== undefined ||
+      JSON.stringify(values) !== JSON.stringify(initialValues),
 
     /** Shows every error, and returns the answers if there is none. */
     submitForm() {

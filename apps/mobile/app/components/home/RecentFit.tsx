@@ -6,6 +6,7 @@ import { useAppNavigation } from "@/navigators/routes"
 import { RADII } from "@/theme/metrics"
 import { usePalette } from "@/theme/ThemeProvider"
 
+import { FollowUpInvitation } from "./FollowUpInvitation"
 import { Column, Divider, Row } from "../Layout"
 import { ListGroup } from "../List"
 import { EstimateHero } from "../results/EstimateHero"
@@ -45,6 +46,7 @@ export function RecentFit({ fit }: { fit: SavedFit }) {
             </EstimateHero>
           </Column>
         </Touchable>
+        <FollowUpInvitation fit={fit} />
       </Section>
       {topMatch && (
         <Section title={t("home.topMatch")}>

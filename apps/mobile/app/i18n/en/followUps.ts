@@ -39,6 +39,65 @@ export const followUps = {
     required: "Rate your neck stiffness.",
   },
   note: { label: "Note (optional)", length: "%{length} of %{max} characters" },
+  heightFeedback: {
+    label: "How did the height feel? (optional)",
+    option: { tooLow: "Too low", aboutRight: "About right", tooHigh: "Too high" },
+  },
+  measuredHeight: {
+    label: "Measured height (optional)",
+    hint: "From the floor to the underside of your head, with the pillow on the floor.",
+    value: "Measured %{height}",
+  },
+  ownPillow: "My pillow",
+  advice: {
+    raise: "Try raising it by",
+    lower: "Try lowering it by",
+    newHeight: "That makes it about %{height} with your head on it.",
+    method: {
+      raise: "Add fill, an insert or a folded towel, then give it a few nights.",
+      lower: "Remove some fill or an insert, then give it a few nights.",
+    },
+    noFeedback: {
+      title: "How does the height feel?",
+      body: "Say so in a follow-up to get a suggestion.",
+    },
+    keepHeight: {
+      title: "Keep this height",
+      body: "It feels about right, so there is nothing to change.",
+    },
+    contradictory: {
+      title: "No suggestion for now",
+      body: "Your latest entries share a date but disagree about the height. Edit one, or add another after your next night.",
+    },
+    atLimit: {
+      title: "No further change suggested",
+      body: "Another step could leave the %{range} that Loftline covers. Measure the pillow again, or try a different one.",
+    },
+    checkSafety: {
+      title: "Check your symptoms first",
+      body: "Your neck stiffness is severe or rising, so we suggest no change in height. If any of these applies, please seek a professional evaluation.",
+      action: "Answer the safety questions",
+    },
+  },
+  best: {
+    title: "Best comfort so far",
+    summary: {
+      one: "%{comfort} out of 5, from %{count} entry",
+      other: "%{comfort} out of 5 on average, from %{count} entries",
+    },
+  },
+  trend: {
+    latest: "Latest: %{level}",
+    averaged: "Nearby entries are averaged.",
+    single: "Add a follow-up on another day to see a trend.",
+    description:
+      "%{metric}, on a scale of %{min} to %{max}: %{first} on %{firstDate}, %{last} on %{lastDate}, and %{mean} on average.",
+  },
+  invitation: {
+    title: "How is your pillow feeling?",
+    body: "This fit has had no follow-up for two weeks or more.",
+    dismiss: "Not now",
+  },
   discard: {
     title: "Discard your changes?",
     message: "What you entered here has not been saved.",

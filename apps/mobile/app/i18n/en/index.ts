@@ -1,7 +1,9 @@
+import { about } from "./about"
 import { account } from "./account"
 import { assessment } from "./assessment"
 import { cloudResults } from "./cloudResults"
 import { common } from "./common"
+import { fitTools } from "./fitTools"
 import { followUps } from "./followUps"
 import { help } from "./help"
 import { home } from "./home"
@@ -14,10 +16,12 @@ import { storage } from "./storage"
 import { units } from "./units"
 
 export const en = {
+  about,
   account,
   assessment,
   cloudResults,
   common,
+  fitTools,
   followUps,
   help,
   home,

@@ -39,5 +39,6 @@ export const product = {
     brand: "Opens the brand’s site. Look for %{model}, %{variant}.",
     product: "Check that the page shows %{model}, %{variant}.",
   },
+  urlLanguage: { zh: "The page is in Chinese." },
   openPage: "Open manufacturer page",
 } as const

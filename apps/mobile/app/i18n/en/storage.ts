@@ -63,7 +63,7 @@ export const storage = {
     action: "Erase everything on this phone",
     title: "Erase everything?",
     message:
-      "This erases all of Loftline’s data on this phone: fits, follow-ups, measurements, settings and any items that can’t be opened. It can’t be undone. Backup files that you saved elsewhere are kept.",
+      "This erases all of Loftline’s data on this phone: fits, follow-ups, measurements, settings and any items that can’t be opened. It also signs you out, and can’t be undone. Your account and any backup files that you saved elsewhere are kept.",
     confirm: "Erase",
     done: "Everything was erased",
     failed: "Couldn’t erase everything. Try again.",

@@ -1,3 +1,5 @@
+import { about } from "./about"
+import { fitTools } from "./fitTools"
 import type { en } from "../en"
 import type { Translation } from "../types"
 import { account } from "./account"
@@ -16,10 +18,12 @@ import { storage } from "./storage"
 import { units } from "./units"
 
 export const es: Translation<typeof en> = {
+  about,
   account,
   assessment,
   cloudResults,
   common,
+  fitTools,
   followUps,
   help,
   home,

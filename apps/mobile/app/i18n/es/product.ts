@@ -42,5 +42,6 @@ export const product: Translation<typeof english> = {
     brand: "Abre el sitio de la marca. Busca %{model}, %{variant}.",
     product: "Comprueba que la página muestre %{model}, %{variant}.",
   },
+  urlLanguage: { zh: "La página está en chino." },
   openPage: "Abrir página del fabricante",
 }

@@ -70,7 +70,7 @@ export const storage: Translation<typeof english> = {
     action: "Borrar todo en este teléfono",
     title: "¿Borrar todo?",
     message:
-      "Se borrarán todos los datos de Loftline en este teléfono: ajustes, seguimientos, medidas, configuración y los elementos que no se puedan abrir. No se puede deshacer. Las copias de seguridad que guardaste en otro lugar se conservan.",
+      "Se borrarán todos los datos de Loftline en este teléfono: ajustes, seguimientos, medidas, configuración y los elementos que no se puedan abrir. También se cerrará tu sesión. No se puede deshacer. Tu cuenta y las copias de seguridad que guardaste en otro lugar se conservan.",
     confirm: "Borrar",
     done: "Se borró todo",
     failed: "No se pudo borrar todo. Inténtalo de nuevo.",

@@ -1,15 +1,15 @@
 import {
   COMFORT_LEVELS,
   type FollowUp,
+  groupBy,
+  HEIGHT_FEEDBACKS,
   STIFFNESS_LEVELS,
   validateFreeText,
   validateNote,
 } from "@loftline/fit-engine"
 import { z } from "zod"
 
-import { groupBy } from "@/utils/groupBy"
-
-import { idSchema, timestampSchema } from "./assessmentSchemas"
+import { idSchema, quantitySchema, timestampSchema } from "./assessmentSchemas"
 import { type KeyValueStorage, readRecords, removeRecords, writeRecords } from "./keyValueStorage"
 import type { RecordType } from "./recordFormat"
 import { catalogTextSchema, productSchema } from "./snapshotSchemas"
@@ -36,10 +36,13 @@ export const FOLLOW_UP_RECORD: RecordType<FollowUp> = {
         .nullable(),
       comfort: z.literal(COMFORT_LEVELS),
       stiffness: z.literal(STIFFNESS_LEVELS),
+      heightFeedback: z.enum(HEIGHT_FEEDBACKS).nullable(),
+      measuredHeightCm: quantitySchema.nullable(),
       note: z.string().refine((note) => !validateNote(note)),
     })
     .refine(({ variantId, freeText }) => (variantId === null) !== (freeText === null))
     .refine(({ variantId, product }) => (variantId === null) === (product === null)),
+  migrations: { 1: (data) => ({ ...data, heightFeedback: null, measuredHeightCm: null }) },
 }
 
 export function getFollowUpKey({ fitId, id }: FollowUp): string {

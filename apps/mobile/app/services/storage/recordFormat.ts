@@ -1,7 +1,7 @@
 import { z } from "zod"
 
 /** The version written to every record and backup. See docs/stored-data.md before changing it. */
-export const FORMAT_VERSION = 1
+export const FORMAT_VERSION = 2
 
 export const versionSchema = z.int().min(1)
 

@@ -7,11 +7,20 @@ import { draftSchema, measurementsSchema } from "./assessmentSchemas"
 import type { SingletonType } from "./singletonRepository"
 
 const localeFields = { language: z.enum(LANGUAGES), unitSystem: z.enum(UNIT_SYSTEMS) }
-const settingsSchema = z.object({ ...localeFields, appearance: z.enum(APPEARANCE_PREFERENCES) })
+const settingsSchema = z.object({
+  ...localeFields,
+  appearance: z.enum(APPEARANCE_PREFERENCES),
+  /** The local date on which Home's follow-up invitation was last dismissed. */
+  invitationDismissedOn: z.iso.date().nullable(),
+})
 
 export type Settings = z.infer<typeof settingsSchema>
 
-export const SETTINGS_RECORD: SingletonType<Settings> = { name: "settings", schema: settingsSchema }
+export const SETTINGS_RECORD: SingletonType<Settings> = {
+  name: "settings",
+  schema: settingsSchema,
+  migrations: { 1: (data) => ({ ...data, invitationDismissedOn: null }) },
+}
 
 export const PROFILE_RECORD: SingletonType<Profile> = {
   name: "profile",

@@ -32,6 +32,7 @@ export const productSchema = z.object({
   // openExternalLink refuses any scheme but https.
   manufacturerUrl: catalogTextSchema,
   urlKind: z.enum(URL_KINDS),
+  urlLanguage: z.literal("zh").optional(),
   compressedHeightCm: quantitySchema,
   loftCm: quantitySchema,
   loftKind: z.enum(LOFT_KINDS),
