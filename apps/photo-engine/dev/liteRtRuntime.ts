@@ -2,12 +2,18 @@ import { getGlobalLiteRtPromise, loadAndCompile, loadLiteRt, Tensor } from "@lit
 
 import type { LoadedModel } from "../src"
 
+function startLiteRt(wasmDirectory: string) {
+  // Emscripten sends LiteRT's routine log to console.error. Failures surface as exceptions anyway.
+  Object.assign(globalThis, { Module: { print: () => undefined, printErr: () => undefined } })
+  return loadLiteRt(wasmDirectory)
+}
+
 /** Compiles a .tflite model, given as a URL or as bytes, for single-threaded CPU inference. */
 export async function loadLiteRtModel(
   wasmDirectory: string,
   source: string | Uint8Array,
 ): Promise<LoadedModel> {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmDirectory))
+  await (getGlobalLiteRtPromise() ?? startLiteRt(wasmDirectory))
   const model = await loadAndCompile(source, { accelerator: "wasm" })
   const inputShape = model.getInputDetails()[0]?.shape
   return async (input) => {

@@ -15,8 +15,6 @@ function importScripts(scriptPath: string): void {
   )
   Object.assign(globalThis, {
     ModuleFactory: evaluateScript(createRequire(scriptPath), path.dirname(scriptPath)),
-    // Failures surface as exceptions; the start-up log would mix with the command's output.
-    Module: { print: () => undefined, printErr: () => undefined },
   })
 }
 

@@ -8,7 +8,7 @@ import { findPeople } from "./people"
 import type { Landmarks } from "./pose"
 import { measurePosture, type Posture, PROFILE_YAW_DEGREES } from "./posture"
 import type { PhotoQuality } from "./quality"
-import { measureSharpness } from "./sharpness"
+import { measureFrameSharpness, measureSharpness } from "./sharpness"
 
 /** What one photo shows, whichever view it is meant for. Coordinates are image pixels. */
 export interface PhotoAnalysis {
@@ -37,7 +37,11 @@ export async function analyzeImage(context: AnalysisContext): Promise<PhotoAnaly
     peopleCount: people.length,
     heads: people.map(({ head: { center, size } }) => ({ center, size })),
     imageSize: { width: image.width, height: image.height },
-    quality: { frameHighlight, sharpness: null, lighting: null },
+    quality: {
+      frameHighlight,
+      sharpness: people.length === 0 ? measureFrameSharpness(image) : null,
+      lighting: null,
+    },
     posture: null,
     outline: null,
     face: null,

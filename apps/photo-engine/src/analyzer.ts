@@ -8,7 +8,7 @@ export const MAX_IMAGE_SIDE = 1280
 /** The shortest side that can hold a measurable head and both shoulders. */
 export const MIN_IMAGE_SIDE = 128
 /** Inferences for a passing front photo. A cluttered scene needs more. */
-const TYPICAL_INFERENCE_COUNT = 7
+const TYPICAL_INFERENCE_COUNT = 6
 
 export interface AnalysisOptions {
   /** Once `aborted`, `analyze` rejects before its next inference. */

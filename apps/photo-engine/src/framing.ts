@@ -11,8 +11,8 @@ export type SubjectAnalysis = PhotoAnalysis & { landmarks: Landmarks; posture: P
 const MAX_FRONT_SHOULDER_YAW_DEGREES = 20
 /** Beyond this the far ear is hidden, although the pose model still reports it as visible. */
 const MAX_FRONT_FACE_YAW_DEGREES = 30
-/** Hanging and folded arms measure up to 20. Further out, the upper arm widens the outline. */
-const MAX_ARM_ABDUCTION_DEGREES = 25
+/** Hanging and folded arms measure up to 26. Further out, the upper arm widens the outline. */
+const MAX_ARM_ABDUCTION_DEGREES = 28
 /** Of the long side: a 16 cm face within 75 cm of a phone camera's 70 degree field of view. */
 const CLOSE_UP_HEAD_FRACTION = 0.15
 /** In head sizes. The pose model tends to place an unseen elbow just inside the frame. */

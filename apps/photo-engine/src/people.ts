@@ -1,9 +1,15 @@
 import { type AnalysisContext, runDetector } from "./detection"
-import { getLetterboxRegion, mapToRegion, type Region } from "./geometry"
+import { getLetterboxRegion, type Region } from "./geometry"
 import { MODEL_INPUTS } from "./models"
-import type { Box, Detection } from "./nonMaximumSuppression"
-import type { Pose } from "./pose"
+import type { Detection } from "./nonMaximumSuppression"
 import { sampleTensor } from "./sampling"
+import {
+  blankSpan,
+  canSpliceTiles,
+  detectFacesBeside,
+  getHorizonTiles,
+  getSubjectSpan,
+} from "./surroundings"
 import {
   isDifficultScene,
   isSameHead,
@@ -19,8 +25,6 @@ const MAX_PEOPLE_COUNT = 2
 const MAX_CANDIDATES_PER_PASS = 3
 /** Weaker detections are not worth a verification pass. */
 const MIN_CANDIDATE_SCORE = 0.35
-/** Two tiles of this fraction of the image width overlap by more than a distant face. */
-const TILE_WIDTH_FRACTION = 0.55
 
 /** One search pass. It does nothing once MAX_PEOPLE_COUNT people are known. */
 async function addVerifiedPeople(
@@ -36,21 +40,6 @@ async function addVerifiedPeople(
   }
 }
 
-/** Blanks the columns of a pose detector input that hold the person's head and torso. */
-function blankPerson(input: Float32Array, frame: Region, head: Box, { landmarks }: Pose): void {
-  const { size, minimum } = MODEL_INPUTS.poseDetector
-  const { leftShoulder, rightShoulder, leftHip, rightHip } = landmarks
-  const columns = [head.center, leftShoulder, rightShoulder, leftHip, rightHip].map(
-    (point) => mapToRegion(frame, point).x * size,
-  )
-  const margin = (0.6 * head.size * size) / frame.size
-  const startColumn = Math.max(0, Math.floor(Math.min(...columns) - margin))
-  const endColumn = Math.max(0, Math.min(size, Math.ceil(Math.max(...columns) + margin)))
-  for (let row = 0; row < size; row++) {
-    input.fill(minimum, 3 * (row * size + startColumn), 3 * (row * size + endColumn))
-  }
-}
-
 /** Finds up to MAX_PEOPLE_COUNT people, the most prominent first. */
 export async function findPeople(context: AnalysisContext): Promise<Person[]> {
   const { image } = context
@@ -58,33 +47,32 @@ export async function findPeople(context: AnalysisContext): Promise<Person[]> {
   const frame = getLetterboxRegion(image)
   const frameFaces = await runDetector(context, "faceDetector", frame)
   const bodyInput = sampleTensor(image, frame, MODEL_INPUTS.poseDetector)
-  const searchBodies = (region: Region, input?: typeof bodyInput) =>
-    addVerifiedPeople(
-      search,
-      () => runDetector(context, "poseDetector", region, input),
-      (body) => verifyBody(search, body, frameFaces),
-    )
+  const detectFrameBodies = () => runDetector(context, "poseDetector", frame, bodyInput)
+  const searchBodies = (detectBodies: () => Promise<Detection[]>) =>
+    addVerifiedPeople(search, detectBodies, (body) => verifyBody(search, body, frameFaces))
   const searchFaces = (detectFaces: () => Promise<Detection[]>) =>
     addVerifiedPeople(search, detectFaces, (face) => verifyFace(search, face))
 
-  await searchBodies(frame, bodyInput)
+  await searchBodies(detectFrameBodies)
   await searchFaces(async () => frameFaces)
 
-  // The pose detector favours one person, and finds the next once the first is hidden.
   const [subject] = search.people
   if (subject?.pose) {
-    blankPerson(bodyInput, frame, subject.head, subject.pose)
-    await searchBodies(frame, bodyInput)
+    const span = getSubjectSpan(subject.head, subject.pose, image)
+    // The pose detector favours one person, and finds the next once the first is hidden.
+    blankSpan(bodyInput, frame, span)
+    const isOutsideSpan = ({ center }: Detection) => center.x < span.left || center.x > span.right
+    await searchBodies(async () => (await detectFrameBodies()).filter(isOutsideSpan))
+    if (!isDifficultScene(search) && canSpliceTiles(image, span)) {
+      await searchFaces(() => detectFacesBeside(context, subject.head, span))
+      return search.people
+    }
   }
 
-  // Faces too small for the whole frame are far away, so they lie near the horizon, which is at
-  // camera height: level with the subject's head or somewhat below it.
-  const size = TILE_WIDTH_FRACTION * image.width
-  const y = subject ? subject.head.center.y + size / 4 : image.height / 2
-  for (const x of [size / 2, image.width - size / 2]) {
-    const tile = { center: { x, y }, size, rotation: 0 }
+  for (const tile of getHorizonTiles(image, subject?.head)) {
     await searchFaces(() => runDetector(context, "faceDetector", tile))
-    if (isDifficultScene(search)) await searchBodies(tile)
+    if (isDifficultScene(search))
+      await searchBodies(() => runDetector(context, "poseDetector", tile))
   }
   return search.people
 }

@@ -3,7 +3,7 @@ import type { SubjectLighting } from "./lighting"
 export interface PhotoQuality {
   /** The 98th percentile of the image's luma, from 0 to 255. */
   frameHighlight: number
-  /** Of the subject's face: 1 is fully blurred and 4 is ideal. `null` without a single subject. */
+  /** Of the subject's face, or of the frame when nobody was found. See `computeSharpness`. */
   sharpness: number | null
   lighting: SubjectLighting | null
 }
@@ -22,8 +22,12 @@ const MIN_SUBJECT_TO_BACKDROP_RATIO = 0.28
 /** Studio portraits reach a ratio of 1.6 on one surface, but only 1.3 on a second. */
 const MAX_SHARED_IMBALANCE = Math.log(1.5)
 const MAX_FACE_IMBALANCE = Math.log(3)
-/** Blurred copies score up to 1.61, and the softest usable photo 1.86. */
-export const MIN_SHARPNESS = 1.65
+/** Noise-free blurred copies score up to 1.61, and the softest usable photo about 1.9. */
+const MIN_SHARPNESS = 1.65
+
+export function isBlurry({ sharpness }: PhotoQuality): boolean {
+  return sharpness !== null && sharpness > 0 && sharpness < MIN_SHARPNESS
+}
 
 export function findLightingProblem(
   frameHighlight: number,

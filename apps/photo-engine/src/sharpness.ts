@@ -11,7 +11,7 @@ const LONG_LAG = 4
 /**
  * Compares luma differences at lags 1 and 4 in the worst of four directions: 1 for smooth gradients
  * and 8 for ideal edges, whatever the brightness and contrast. Summing fourth powers lets the
- * strongest edges outweigh sensor noise.
+ * strongest edges outweigh sensor noise. A featureless patch gives 0.
  */
 export function computeSharpness(lumas: Float32Array, size: number): number {
   const ratios = [1, size - 1, size, size + 1].map((stride) => {
@@ -31,17 +31,26 @@ export function computeSharpness(lumas: Float32Array, size: number): number {
   return Math.min(...ratios)
 }
 
-export function measureSharpness(image: PixelImage, head: Box): number {
-  const stride = Math.max(1, Math.round(head.size / MAX_PATCH_SIZE))
-  const maximumSpan = Math.min(head.size, image.width - 2 * stride, image.height - 2 * stride)
-  const patchSize = Math.min(MAX_PATCH_SIZE, Math.floor(maximumSpan / stride))
+export function measureSharpness(image: PixelImage, box: Box): number {
+  const stride = Math.max(1, Math.round(box.size / MAX_PATCH_SIZE))
+  const maximumSpan = Math.min(box.size, image.width - 2 * stride, image.height - 2 * stride)
+  const patchSize = clampValue(Math.floor(maximumSpan / stride), 0, MAX_PATCH_SIZE)
   const size = patchSize * stride
   // The patch lies on the pixel grid, since interpolation blurs, and clear of the image's edge.
   const alignCenter = (coordinate: number, limit: number) =>
     clampValue(Math.round(coordinate - size / 2), stride, limit - stride - size) + size / 2
   const center = {
-    x: alignCenter(head.center.x, image.width),
-    y: alignCenter(head.center.y, image.height),
+    x: alignCenter(box.center.x, image.width),
+    y: alignCenter(box.center.y, image.height),
   }
   return computeSharpness(sampleLuma(image, { center, size, rotation: 0 }, patchSize), patchSize)
+}
+
+/** Measures the largest centred square. */
+export function measureFrameSharpness(image: PixelImage): number {
+  const { width, height } = image
+  return measureSharpness(image, {
+    center: { x: width / 2, y: height / 2 },
+    size: Math.min(width, height),
+  })
 }

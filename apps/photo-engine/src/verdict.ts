@@ -2,7 +2,7 @@ import type { PhotoAnalysis } from "./analysis"
 import { estimateDimensions } from "./dimensions"
 import { findFramingProblem, type PhotoView, type SubjectAnalysis } from "./framing"
 import { MIN_VISIBILITY, PROFILE_YAW_DEGREES } from "./posture"
-import { findLightingProblem, MIN_FRAME_HIGHLIGHT, MIN_SHARPNESS } from "./quality"
+import { findLightingProblem, isBlurry, MIN_FRAME_HIGHLIGHT } from "./quality"
 
 /** Each problem has its own tip, and is reported under one of five reasons. */
 export const PROBLEM_REASONS = {
@@ -35,9 +35,9 @@ function findQualityProblem({ landmarks, posture, quality }: SubjectAnalysis) {
   // Quality is measured on the face. Hair is dark and smooth, and would give the wrong reason.
   const isFacingAway = posture.shoulderYawDegrees > PROFILE_YAW_DEGREES.max
   if (isFacingAway || landmarks.nose.visibility < MIN_VISIBILITY) return null
-  const { frameHighlight, lighting, sharpness } = quality
+  const { frameHighlight, lighting } = quality
   const lightingProblem = lighting && findLightingProblem(frameHighlight, lighting)
-  return lightingProblem ?? (sharpness !== null && sharpness < MIN_SHARPNESS ? "blurry" : null)
+  return lightingProblem ?? (isBlurry(quality) ? "blurry" : null)
 }
 
 /** The first problem that makes the photo unusable as `view`, or `null` when it passes. */
@@ -53,7 +53,8 @@ export function findPhotoProblem(
   } = analysis
   if (analysis.peopleCount > 1) return "multiplePeople"
   if (analysis.quality.frameHighlight < MIN_FRAME_HIGHLIGHT) return "dark"
-  if (!head) return "noPerson"
+  // Strong blur hides a person from the detectors.
+  if (!head) return isBlurry(analysis.quality) ? "blurry" : "noPerson"
   if (head.size < MIN_HEAD_SIZE_PX) return "tooFar"
   if (!landmarks || !posture) return "outOfFrame"
   const subject = { ...analysis, landmarks, posture }

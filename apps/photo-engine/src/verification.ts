@@ -22,12 +22,14 @@ const CONFIDENT_FACE_SCORE = 0.7
 // People come in groups, so these weaker scores suffice beside a verified person.
 const BYSTANDER_POSE_SCORE = 0.95
 const BYSTANDER_BODY_SCORE = 0.6
-/** MediaPipe's threshold for the full-range detector. It suffices on top of a body. */
+/** MediaPipe's threshold for the full-range detector. It suffices with a second detection. */
 const SUPPORTING_FACE_SCORE = 0.6
 /** The back of a rendered head scores up to 0.49. */
 const MIN_FACE_SCORE = 0.5
 /** The face detector is most certain when a face spans about a quarter of its input. */
 const VERIFICATION_CROP_SCALE = 4
+/** Wrist to fingertip, in head sizes: about 19 cm over 15 cm. */
+const HAND_REACH = 1.25
 
 /** The pose detector's own box has a fixed size, so the head is located from landmarks. */
 function getHeadBox({ landmarks }: Pose): Box {
@@ -76,6 +78,12 @@ function isLikelyBystander(search: PeopleSearch, body: Detection): boolean {
   )
 }
 
+/** With its owner blanked out, a raised hand or the thing that it holds resembles a small body. */
+function isInHand({ center }: Box, { head, pose }: Person): boolean {
+  const wrists = pose ? [pose.landmarks.leftWrist, pose.landmarks.rightWrist] : []
+  return wrists.some((wrist) => getDistance(wrist, center) < HAND_REACH * head.size)
+}
+
 export async function verifyBody(
   search: PeopleSearch,
   body: Detection,
@@ -90,6 +98,7 @@ export async function verifyBody(
   const person = { head: face ?? head, pose, face }
   if (face && face.score >= SUPPORTING_FACE_SCORE) return person
 
+  if (search.people.some((known) => isInHand(head, known))) return null
   if (pose.score >= BYSTANDER_POSE_SCORE && isLikelyBystander(search, body)) return person
 
   // Anyone else who faces away counts only if the detector is sure, in the frame or in a close crop.
@@ -107,5 +116,9 @@ export async function verifyFace(
 ): Promise<Person | null> {
   if (search.people.some(({ head }) => isSameHead(head, candidate))) return null
   const face = await detectFaceAt(search, candidate)
-  return face && face.score >= CONFIDENT_FACE_SCORE ? { head: face, pose: null, face } : null
+  if (!face) return null
+  const isSeenAtBothScales = Math.min(face.score, candidate.score) >= SUPPORTING_FACE_SCORE
+  return isSeenAtBothScales || face.score >= CONFIDENT_FACE_SCORE
+    ? { head: face, pose: null, face }
+    : null
 }

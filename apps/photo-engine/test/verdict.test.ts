@@ -50,7 +50,12 @@ test("each added fault outranks the previous one", () => {
     setYaw(40),
     () => (analysis.quality.sharpness = 1.2),
     () => (analysis.quality.lighting.faceHighlight = 20),
-    () => Object.assign(analysis, { heads: [], peopleCount: 0 }),
+    () =>
+      Object.assign(analysis, {
+        heads: [],
+        peopleCount: 0,
+        quality: { ...analysis.quality, sharpness: 4 },
+      }),
     () => (analysis.quality.frameHighlight = 50),
     () => (analysis.peopleCount = 2),
   ].map((addFault) => {
@@ -65,4 +70,12 @@ test("each added fault outranks the previous one", () => {
     "darkOrUneven",
     "multiplePeople",
   ])
+})
+
+test.each([
+  [1.2, "blurry"],
+  [0, "noPerson"],
+])("an empty scene of sharpness %d has problem %s", (sharpness, expectedProblem) => {
+  const analysis = { peopleCount: 0, heads: [], quality: { frameHighlight: 200, sharpness } }
+  expect(findPhotoProblem(analysis, "front", 175)).toBe(expectedProblem)
 })
