@@ -1,5 +1,5 @@
 import { type AnalysisContext, runDetector } from "./detection"
-import { getLetterboxRegion, type Region } from "./geometry"
+import { getLetterboxRegion } from "./geometry"
 import { MODEL_INPUTS } from "./models"
 import type { Detection } from "./nonMaximumSuppression"
 import { sampleTensor } from "./sampling"
