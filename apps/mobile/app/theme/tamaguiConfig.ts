@@ -19,7 +19,12 @@ export const tamaguiConfig = createTamagui({
     semiBold: createInterFont("InterSemiBold"),
     bold: createInterFont("InterBold"),
   },
-  settings: { defaultFont: "body", styleCompat: "react-native", defaultPosition: "relative" },
+  settings: {
+    defaultFont: "body",
+    disableSSR: true,
+    styleCompat: "react-native",
+    defaultPosition: "relative",
+  },
 })
 
 type AppTamaguiConfig = typeof tamaguiConfig

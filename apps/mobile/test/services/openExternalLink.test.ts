@@ -3,7 +3,10 @@ import { getNetworkStateAsync } from "expo-network"
 import { openExternalLink } from "@/services/links/openExternalLink"
 import { isOnline } from "@/services/network/isOnline"
 
-jest.mock("expo-network", () => ({ getNetworkStateAsync: jest.fn(async () => ({})) }))
+jest.mock("expo-network", () => ({
+  NetworkStateType: { UNKNOWN: "UNKNOWN" },
+  getNetworkStateAsync: jest.fn(async () => ({})),
+}))
 
 test.each(["http://example.com", "javascript:alert(1)", "tel:123", " https://example.com"])(
   "%j is not opened",
@@ -20,6 +23,11 @@ test("the network state is queried on each tap, and an unknown state counts as o
   expect(await openExternalLink(services, "https://example.com")).toBe("offline")
   expect(await openExternalLink(services, "https://example.com")).toBeNull()
   expect(services.openUrl).toHaveBeenCalledTimes(1)
+})
+
+test("a query that failed on Android counts as online", async () => {
+  getNetworkStateAsync.mockResolvedValueOnce({ type: "UNKNOWN", isConnected: false })
+  expect(await isOnline()).toBe(true)
 })
 
 test("a rejection from the system is reported", async () => {

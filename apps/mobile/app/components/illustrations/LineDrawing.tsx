@@ -4,6 +4,9 @@ import Svg, { G } from "react-native-svg"
 
 import { usePalette } from "@/theme/ThemeProvider"
 
+/** Keeps a full-width drawing from filling a phone in landscape. */
+const MAX_WIDTH = 400
+
 interface LineDrawingProps {
   /** The width and height of the coordinate system. */
   canvas: readonly [number, number]
@@ -19,7 +22,10 @@ export function LineDrawing({
   children,
 }: PropsWithChildren<LineDrawingProps>) {
   return (
-    <View aria-hidden style={{ aspectRatio: canvasWidth / canvasHeight, width }}>
+    <View
+      aria-hidden
+      style={{ aspectRatio: canvasWidth / canvasHeight, maxWidth: MAX_WIDTH, width }}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${canvasWidth} ${canvasHeight}`}>
         <G
           fill="none"

@@ -7,11 +7,13 @@ import { useFollowUps } from "@/stores/appStores"
 /** The text that identifies a fit on Home, in the list and on its own screen. */
 export function useFitSummary(fit: SavedFit) {
   const localization = useLocalization()
-  const { t, formatDate, formatSpokenRange } = localization
+  const { t, formatBodyHeight, formatDate, formatSpokenRange } = localization
   const followUpCount = useFollowUps(fit.id).length
   const name = formatFitName(fit, localization)
   const target = getTarget(fit.result.targets, fit.assessment.primaryPosition)
   const details = [
+    // Two sleepers who share a phone and a mattress can have the same default name.
+    t("savedFits.bodyHeight", { height: formatBodyHeight(fit.assessment.heightCm) }),
     t("savedFits.savedOn", { date: formatDate(fit.savedAt) }),
     followUpCount > 0 && t("followUps.count", { count: followUpCount }),
     isAssessmentPaused(fit.assessment) && t("savedFits.paused"),

@@ -8,6 +8,7 @@ export const savedFits = {
   defaultName: "%{sleeper}, %{mattress}",
   sleeper: { side: "Side sleeper", back: "Back sleeper", stomach: "Stomach sleeper" },
   mattress: { soft: "soft mattress", medium: "medium mattress", firm: "firm mattress" },
+  bodyHeight: "%{height} tall",
   savedOn: "Saved %{date}",
   paused: "Matching paused",
   save: "Save fit",

@@ -12,6 +12,7 @@ export const savedFits: Translation<typeof english> = {
   defaultName: "%{sleeper}, %{mattress}",
   sleeper: { side: "De lado", back: "Boca arriba", stomach: "Boca abajo" },
   mattress: { soft: "colchón blando", medium: "colchón medio", firm: "colchón firme" },
+  bodyHeight: "Estatura: %{height}",
   savedOn: "Guardado el %{date}",
   paused: "Recomendaciones en pausa",
   save: "Guardar ajuste",

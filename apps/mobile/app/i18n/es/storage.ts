@@ -3,7 +3,7 @@ import type { Translation } from "../types"
 
 export const storage: Translation<typeof english> = {
   title: "Tus datos",
-  hint: "Los ajustes y seguimientos solo están en este teléfono y no se incluyen en sus copias automáticas. Crea una copia de seguridad antes de cambiar de teléfono o desinstalar la app.",
+  hint: "Los ajustes y seguimientos solo están en este teléfono y no se incluyen en sus copias automáticas. Crea una copia de seguridad antes de cambiar de teléfono o desinstalar la aplicación.",
   saveFailed: "No se pudo guardar. Libera espacio en el teléfono e inténtalo de nuevo.",
   deleteFailed: "No se pudo eliminar. Inténtalo de nuevo.",
   autosaveFailed: "No se pudieron guardar tus últimos cambios. Libera espacio en el teléfono.",
@@ -21,7 +21,8 @@ export const storage: Translation<typeof english> = {
     },
     corrupt: "Algunos datos están dañados.",
     newerVersion: "Actualiza Loftline para abrir los datos de una versión más reciente.",
-    readFailed: "No se pudieron leer algunos datos. Reinicia la app para intentarlo de nuevo.",
+    readFailed:
+      "No se pudieron leer algunos datos. Reinicia la aplicación para intentarlo de nuevo.",
     kept: "Esos datos se conservan sin cambios en este teléfono y no se incluyen en las copias de seguridad.",
   },
   backup: {
@@ -60,7 +61,7 @@ export const storage: Translation<typeof english> = {
       notBackup:
         "No es una copia de seguridad de Loftline. Elige un archivo llamado loftline-backup.",
       newerVersion:
-        "Esta copia se creó con una versión más reciente de Loftline. Actualiza primero la app.",
+        "Esta copia se creó con una versión más reciente de Loftline. Actualiza primero la aplicación.",
       corrupt: "La copia contiene datos dañados. Crea una nueva en tu otro teléfono.",
       tooLarge: "El archivo supera los %{megabytes} MB, el límite de una copia de seguridad.",
       readFailed: "No se pudo leer el archivo. Descárgalo en este teléfono e inténtalo de nuevo.",

@@ -1,4 +1,4 @@
-import { getNetworkStateAsync } from "expo-network"
+import { getNetworkStateAsync, NetworkStateType } from "expo-network"
 
 /**
  * Queries on every call, because expo-network's listener can stay at "offline". An unknown state
@@ -6,5 +6,7 @@ import { getNetworkStateAsync } from "expo-network"
  */
 export async function isOnline(): Promise<boolean> {
   const state = await getNetworkStateAsync().catch(() => null)
-  return state?.isConnected !== false && state?.isInternetReachable !== false
+  // Android reports a failed query as UNKNOWN with isConnected=false.
+  if (!state || state.type === NetworkStateType.UNKNOWN) return true
+  return state.isConnected !== false && state.isInternetReachable !== false
 }
