@@ -9,6 +9,9 @@ if (process.env.DATABASE_URL) {
   turboArguments.push("--filter=@loftline/mobile")
 }
 
+// Metro binds only the first address of "localhost". Browsers reach the IPv4 one by either name.
+process.env.NODE_OPTIONS = `--dns-result-order=ipv4first ${process.env.NODE_OPTIONS ?? ""}`
+
 const turbo = spawn(process.execPath, [require.resolve("turbo/bin/turbo"), ...turboArguments], {
   stdio: "inherit",
 })
