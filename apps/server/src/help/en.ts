@@ -47,7 +47,7 @@ export const ENGLISH_ARTICLES: HelpArticle[] = [
       },
       {
         heading: "A pillow you already own",
-        body: "Lie on it as you normally would and let it settle for a few minutes. Ask someone to measure from the mattress to the lowest point of your head. Compare that number with your range.",
+        body: "Lay it on the floor and rest your head on it for a minute. Ask someone to measure from the floor to the underside of your head. “Check my pillow”, on Results, compares that number with your range.",
       },
     ],
   },
@@ -58,7 +58,7 @@ export const ENGLISH_ARTICLES: HelpArticle[] = [
     sections: [
       {
         heading: "Set up",
-        body: "Stand alone in even light, with no window behind you and no mirror or portrait in view. Wear a fitted top and keep your hair clear of your ears. Hold the phone level and steady, far enough away to show you from head to feet.",
+        body: "Stand alone in even light, with no window behind you and no mirror or portrait in view. Wear a fitted top and keep your hair clear of your ears. The phone should be level, at chest height and about four steps away, so that it shows you from head to feet.",
       },
       {
         heading: "Front photo",

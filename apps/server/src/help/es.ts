@@ -47,7 +47,7 @@ export const SPANISH_ARTICLES: HelpArticle[] = [
       },
       {
         heading: "Una almohada que ya tienes",
-        body: "Acuéstate como de costumbre y deja que se asiente unos minutos. Pide a alguien que mida desde el colchón hasta el punto más bajo de tu cabeza. Compara ese valor con tu rango.",
+        body: "Colócala en el suelo y apoya la cabeza durante un minuto. Pide a alguien que mida desde el suelo hasta la parte más baja de tu cabeza. En Resultados, «Medir mi almohada» compara ese valor con tu rango.",
       },
     ],
   },
@@ -58,7 +58,7 @@ export const SPANISH_ARTICLES: HelpArticle[] = [
     sections: [
       {
         heading: "Preparación",
-        body: "Ponte de pie, sin nadie más y con luz uniforme, sin una ventana detrás ni espejos o retratos a la vista. Usa ropa ceñida y aparta el pelo de las orejas. El teléfono debe estar recto y quieto, a una distancia que te muestre de la cabeza a los pies.",
+        body: "Ponte de pie, sin nadie más y con luz uniforme, sin una ventana detrás ni espejos o retratos a la vista. Usa ropa ceñida y aparta el pelo de las orejas. El teléfono debe estar recto, a la altura del pecho y a unos cuatro pasos, para que se te vea de la cabeza a los pies.",
       },
       {
         heading: "Foto de frente",
