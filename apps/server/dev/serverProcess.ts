@@ -8,6 +8,8 @@ import { fileURLToPath } from "node:url"
 
 import { LOOPBACK_HOST } from "./loopback"
 
+const STARTUP_TIMEOUT_MS = 45_000
+
 export const SERVER_DIRECTORY = fileURLToPath(new URL("..", import.meta.url))
 
 /** Starts a server, by default the production bundle, on a free loopback port with a log file. */
@@ -43,12 +45,13 @@ export async function startServerProcess(
     return child.exitCode
   }
 
-  while (child.exitCode === null && child.signalCode === null) {
+  const deadline = AbortSignal.timeout(STARTUP_TIMEOUT_MS)
+  while (child.exitCode === null && !deadline.aborted) {
     const url = /listening at (http:[^"\n]+)["\n]/.exec(readLog())?.[1]
     if (url) return { url, readLog, stopProcess }
     await setTimeout(25)
   }
-  const error = new Error(`The server exited with code ${child.exitCode}: ${readLog()}`)
+  const error = new Error(`The server did not start; exit code ${child.exitCode}: ${readLog()}`)
   await stopProcess()
   throw error
 }
