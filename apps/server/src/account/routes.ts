@@ -1,4 +1,4 @@
-import { ROUTES } from "@loftline/api-contract"
+import { type CloudResult, ROUTES } from "@loftline/api-contract"
 import { eq } from "drizzle-orm"
 
 import { deleteEmailCounters } from "../auth/rateLimits"
@@ -16,7 +16,7 @@ const EXPORT_NOTICES = {
 }
 
 export async function registerAccountRoutes(server: HttpServer, { database }: ServerContext) {
-  const listResults = prepareResultsQuery(database)
+  const getResultsJson = prepareResultsQuery(database)
 
   server.route({
     ...ROUTES.exportAccount,
@@ -26,7 +26,7 @@ export async function registerAccountRoutes(server: HttpServer, { database }: Se
         exportedAt: new Date().toISOString(),
         notice: EXPORT_NOTICES[request.query.lang],
         user: await getSessionUser(database, tokenHash),
-        cloudResults: await listResults(tokenHash),
+        cloudResults: JSON.parse(await getResultsJson(tokenHash)) as CloudResult[],
       }
     },
   })

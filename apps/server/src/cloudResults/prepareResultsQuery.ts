@@ -1,26 +1,34 @@
-import type { CloudResult } from "@loftline/api-contract"
-import { desc, eq, sql } from "drizzle-orm"
+import { sql } from "drizzle-orm"
 
 import { createInvalidTokenError, matchActiveSession } from "../auth/sessions"
 import type { Database } from "../database/connection"
-import { cloudResults, sessions } from "../database/schema"
+import { sessions } from "../database/schema"
 
-/** Returns a function that checks a session and lists its user's results in one round trip. */
+// PostgreSQL writes the JSON, which spares the event loop from parsing and serializing each row.
+const RESULTS_JSON = sql<string>`(
+  select coalesce(json_agg(result order by "createdAt" desc, id), '[]')::text
+  from (
+    select
+      id,
+      user_id as "userId",
+      to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt",
+      summary
+    from cloud_results
+    where cloud_results.user_id = sessions.user_id
+  ) result
+)`
+
+/** Returns a function that checks a session and gets its user's results as JSON, in one query. */
 export function prepareResultsQuery(database: Database) {
   const query = database
-    .select({ result: cloudResults })
+    .select({ resultsJson: RESULTS_JSON })
     .from(sessions)
-    .leftJoin(cloudResults, eq(cloudResults.userId, sessions.userId))
     .where(matchActiveSession(sql.placeholder("tokenHash")))
-    .orderBy(desc(cloudResults.createdAt), cloudResults.id)
     .prepare("list_cloud_results")
 
-  return async (tokenHash: string): Promise<CloudResult[]> => {
-    const rows = await query.execute({ tokenHash })
-    // A valid session with no results still yields one row, whose result is null.
-    if (rows.length === 0) throw createInvalidTokenError()
-    return rows.flatMap(({ result }) =>
-      result ? { ...result, createdAt: result.createdAt.toISOString() } : [],
-    )
+  return async (tokenHash: string): Promise<string> => {
+    const [session] = await query.execute({ tokenHash })
+    if (!session) throw createInvalidTokenError()
+    return session.resultsJson
   }
 }

@@ -1,16 +1,21 @@
 import { ROUTES } from "@loftline/api-contract"
+import type { FastifyInstance } from "fastify"
 
 import { prepareResultsQuery } from "./prepareResultsQuery"
 import { getBearerTokenHash } from "../auth/sessions"
 import type { ServerContext } from "../context"
-import type { HttpServer } from "../http/createHttpServer"
 
-export async function registerCloudResultRoutes(server: HttpServer, { database }: ServerContext) {
-  const listResults = prepareResultsQuery(database)
+export async function registerCloudResultRoutes(
+  server: FastifyInstance,
+  { database }: ServerContext,
+) {
+  const getResultsJson = prepareResultsQuery(database)
   server.route({
     ...ROUTES.listCloudResults,
-    // The import validated these rows against the response schema.
-    serializerCompiler: () => JSON.stringify,
-    handler: (request) => listResults(getBearerTokenHash(request)),
+    handler(request, reply) {
+      // Fastify sends a string unvalidated. The import checked each result against the same schema.
+      reply.type("application/json; charset=utf-8")
+      return getResultsJson(getBearerTokenHash(request))
+    },
   })
 }
