@@ -1,13 +1,12 @@
 import type { CloudResult } from "@loftline/api-contract"
 import { bundledCatalog, listProducts } from "@loftline/fit-engine"
 import { useState } from "react"
-import { FlatList } from "react-native"
 
 import { useLocalization } from "@/i18n/localization"
 import { SPACING } from "@/theme/metrics"
 
+import { CardList } from "../CardList"
 import { Disclaimer } from "../results/Disclaimer"
-import { SCREEN_PADDING } from "../Screen"
 import { Text } from "../Text"
 import { CloudResultCard } from "./CloudResultCard"
 
@@ -17,13 +16,14 @@ export function CloudResultList({ results }: { results: CloudResult[] }) {
     () => new Map(listProducts(bundledCatalog).map((product) => [product.variantId, product])),
   )
   return (
-    <FlatList
+    <CardList
       data={results}
       renderItem={({ item }) => <CloudResultCard result={item} productsById={productsById} />}
       initialNumToRender={4}
-      contentContainerStyle={[SCREEN_PADDING, { gap: SPACING.lg }]}
       ListHeaderComponent={<Text preset="caption">{t("cloudResults.introduction")}</Text>}
+      ListHeaderComponentStyle={{ paddingBottom: SPACING.lg }}
       ListFooterComponent={Disclaimer}
+      ListFooterComponentStyle={{ paddingTop: SPACING.xl }}
       tabIndex={0}
     />
   )
