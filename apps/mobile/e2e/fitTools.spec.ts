@@ -170,7 +170,7 @@ test("offline, the summary has the ranges, label lofts, top three and disclaimer
 test("a paused fit gets a chart but no tools, pillow or advice", async ({ app, page }) => {
   const fit = buildFit(1, PAUSED_ANSWERS)
   await openFitOffline(app, fit, [buildFollowUp(fit, 2, { heightFeedback: "tooLow" })])
-  await expect(app.getText("How we got this")).toBeVisible()
+  await expect(app.getText("A starting point, not medical advice")).toBeVisible()
   await expect(page.getByRole("img", { name: "Comfort" })).toBeVisible()
   await expect(app.getText(/Next steps|Try raising|Best comfort/)).toHaveCount(0)
 })

@@ -72,8 +72,8 @@ export function ResultsScreen({ navigation }: ScreenProps<"Results">) {
     >
       {isPaused && <PausedNotice />}
       <EstimateHero snapshot={snapshot} />
-      <RangesSection snapshot={snapshot} />
       <DeferredContent>
+        <RangesSection snapshot={snapshot} />
         {!isPaused && <MatchesSection snapshot={snapshot} emptyAction={editPreferencesButton} />}
         <AllMatchesRow snapshot={snapshot} />
         <FitToolsSection snapshot={snapshot} />

@@ -79,7 +79,7 @@ export class AppDriver {
     for (const label of checkboxes) await this.toggleCheckbox(label)
     for (const label of radios) await this.selectRadio(label)
     await this.pressButton(this.t("assessment.preferences.calculate"))
-    await expect(this.getText(this.t("results.method.title"))).toBeVisible()
+    await expect(this.getText(this.t("common.disclaimer.title"))).toBeVisible()
   }
 
   /** From Home to Results, in metric units. */

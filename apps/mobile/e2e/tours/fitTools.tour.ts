@@ -74,7 +74,7 @@ test("follow-up advice and charts are translated, accessible and unclipped", asy
       ),
     )
     await getVisibleItems(app, "recent-fit").click()
-    await expect(app.getText(app.t("results.method.title"))).toBeVisible()
+    await expect(app.getText(app.t("common.disclaimer.title"))).toBeVisible()
     await auditScreen(`advice-${name}`)
   }
   await app.goBack()

@@ -92,7 +92,7 @@ test("the follow-up screens are translated, accessible and unclipped", async ({
   const { t } = app
   await launchWithEntries(app, encodeEntries(fits, followUps))
   await getVisibleItems(app, "recent-fit").click()
-  await expect(app.getText(t("results.method.title"))).toBeVisible()
+  await expect(app.getText(t("common.disclaimer.title"))).toBeVisible()
   await auditScreen("saved-fit")
   await app.pressButton(t("followUps.showAll", { count: followUps.length }))
   await auditScreen("follow-ups")

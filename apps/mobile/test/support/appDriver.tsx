@@ -29,5 +29,5 @@ export async function completeAssessment() {
   await pressControl("Next")
   await pressControl("Side", "checkbox")
   await pressControl("Calculate")
-  await screen.findByText("How we got this")
+  await screen.findByText("A starting point, not medical advice")
 }
