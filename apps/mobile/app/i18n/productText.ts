@@ -27,3 +27,14 @@ export function formatLoft(product: Product, { t, formatLength }: Localization):
 export function formatFirmness({ firmness }: Product, { t }: Localization): string {
   return firmness === null ? t("product.notListed") : t(`product.firmnessLevel.${firmness}`)
 }
+
+/** An unknown cover may contain polyester, which matters only to those who avoid it. */
+export function formatCoverWarning(
+  product: Product,
+  avoidMaterials: readonly Material[],
+  { t }: Localization,
+): string {
+  return !product.coverKnown && avoidMaterials.includes("polyester")
+    ? t("results.matches.coverUnknown")
+    : ""
+}

@@ -9,7 +9,7 @@ import {
 
 import type { Localization } from "./localization"
 import { describeRangeFit } from "./matchText"
-import { formatMaterials, formatProductName } from "./productText"
+import { formatCoverWarning, formatMaterials, formatProductName } from "./productText"
 
 const SUMMARY_MATCH_COUNT = 3
 
@@ -61,11 +61,10 @@ export function formatFitSummary(
       const height = t("results.matches.estimatedHeight", {
         height: formatLength(product.compressedHeightCm),
       })
-      const coverWarning =
-        !product.coverKnown && avoidMaterials.includes("polyester")
-          ? ` ${t("results.matches.coverUnknown")}`
-          : ""
-      return `${formatProductName(product, localization)} (${height}). ${describeRangeFit(product.compressedHeightCm, primaryTarget, localization)}.${coverWarning}\n  ${product.manufacturerUrl}`
+      const rangeFit = describeRangeFit(product.compressedHeightCm, primaryTarget, localization)
+      const details =
+        `${rangeFit}. ${formatCoverWarning(product, avoidMaterials, localization)}`.trim()
+      return `${formatProductName(product, localization)} (${height}). ${details}\n  ${product.manufacturerUrl}`
     },
   )
 

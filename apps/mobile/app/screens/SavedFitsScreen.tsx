@@ -1,13 +1,13 @@
 import type { SavedFit } from "@loftline/fit-engine"
 import { BookmarkSimpleIcon } from "phosphor-react-native/src/icons/BookmarkSimple"
 import { useState } from "react"
-import { ActivityIndicator } from "react-native"
 
 import { useAssessmentStart } from "@/components/assessment/useAssessmentStart"
 import { Button } from "@/components/Button"
 import { CardList } from "@/components/CardList"
 import { EmptyState } from "@/components/EmptyState"
 import { Column } from "@/components/Layout"
+import { LoadingState } from "@/components/QueryStates"
 import { DeleteFitDialog } from "@/components/savedFits/DeleteFitDialog"
 import { FitCard } from "@/components/savedFits/FitCard"
 import { RenameFitDialog } from "@/components/savedFits/RenameFitDialog"
@@ -16,11 +16,9 @@ import { UnreadableDataNotice } from "@/components/storage/UnreadableDataNotice"
 import { Text } from "@/components/Text"
 import { useLocalization } from "@/i18n/localization"
 import { useSavedFitsStore } from "@/stores/appStores"
-import { usePalette } from "@/theme/ThemeProvider"
 
 export function SavedFitsScreen() {
   const { t } = useLocalization()
-  const palette = usePalette()
   const fits = useSavedFitsStore((state) => state.fits)
   const isLoading = useSavedFitsStore((state) => state.isLoading)
   const { requestStart, confirmationDialog } = useAssessmentStart()
@@ -51,16 +49,7 @@ export function SavedFitsScreen() {
             )}
           </Column>
         }
-        ListFooterComponent={
-          isLoading ? (
-            <Column padding="$xl">
-              <ActivityIndicator
-                aria-label={t("savedFits.loading")}
-                color={palette.secondaryText}
-              />
-            </Column>
-          ) : null
-        }
+        ListFooterComponent={isLoading ? <LoadingState label={t("savedFits.loading")} /> : null}
       />
       {fitToRename && <RenameFitDialog fit={fitToRename} onClose={() => setFitToRename(null)} />}
       {fitToDelete && (

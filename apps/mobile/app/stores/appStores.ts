@@ -7,7 +7,7 @@ import { createTaskQueue } from "@/utils/createTaskQueue"
 import { type AccountState, createAccountStore } from "./accountStore"
 import { type AssessmentState, createAssessmentStore } from "./assessmentStore"
 import { createPersistenceStore, type PersistenceState } from "./persistenceStore"
-import { createProfileStore, type ProfileState } from "./profileStore"
+import { createProfileStore } from "./profileStore"
 import {
   createSavedFitsStore,
   type SavedFitsState,
@@ -49,10 +49,6 @@ export function useAssessmentStore<T>(selector: (state: AssessmentState) => T): 
 
 export function usePersistenceStore<T>(selector: (state: PersistenceState) => T): T {
   return useStore(useAppStores().persistence, selector)
-}
-
-export function useProfileStore<T>(selector: (state: ProfileState) => T): T {
-  return useStore(useAppStores().profile, selector)
 }
 
 export function useSavedFitsStore<T>(selector: (state: SavedFitsState) => T): T {

@@ -1,5 +1,4 @@
-import { readFileSync } from "node:fs"
-import path from "node:path"
+import { bundledCatalog } from "@loftline/fit-engine"
 
 import { en } from "@/i18n/en"
 import { es } from "@/i18n/es"
@@ -12,8 +11,7 @@ function listTableWords(table) {
     : Object.values(table).flatMap(listTableWords)
 }
 
-const catalogPath = path.join(__dirname, "../../../fit-engine/src/catalog/catalog.json")
-const productNames = JSON.parse(readFileSync(catalogPath, "utf8"))
+const productNames = bundledCatalog
   .flatMap((model) => [model.brandLabel, model.name])
   .sort((left, right) => right.length - left.length)
 const spanishWords = new Set(listTableWords(es))

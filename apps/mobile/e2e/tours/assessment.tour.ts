@@ -1,14 +1,6 @@
-import { expect, test } from "../support/tour"
+import { MATERIALS } from "@loftline/fit-engine"
 
-const MATERIALS = [
-  "memoryFoam",
-  "latex",
-  "down",
-  "feather",
-  "polyester",
-  "buckwheat",
-  "shreddedFoam",
-]
+import { expect, test } from "../support/tour"
 
 test("the assessment screens are translated, accessible and unclipped", async ({
   app,

@@ -38,7 +38,7 @@ export const SPANISH_ARTICLES: HelpArticle[] = [
         body: "Basta con un dato reciente. El peso solo cambia la estimación de los hombros por encima de 90 kg (unas 198 lb) o por debajo de 55 kg (unas 121 lb).",
       },
       {
-        heading: "Contorno de la cabeza",
+        heading: "Contorno de cabeza",
         body: "Rodea la parte más ancha de tu cabeza con una cinta flexible, justo por encima de las cejas y las orejas. Si no tienes cinta, usa un cordón y mídelo con una regla. Si omites este dato, Loftline usa el ancho de cabeza típico de una persona adulta.",
       },
       {
@@ -58,11 +58,11 @@ export const SPANISH_ARTICLES: HelpArticle[] = [
     sections: [
       {
         heading: "Preparación",
-        body: "Ponte de pie, sin nadie más y con luz uniforme, sin una ventana detrás ni espejos o retratos a la vista. Usa ropa ceñida y aparta el pelo de las orejas. El teléfono debe estar recto, a la altura del pecho y a unos cuatro pasos, para que se te vea de la cabeza a los pies.",
+        body: "Ponte de pie, sin nadie más y con luz uniforme, sin una ventana detrás ni espejos o retratos a la vista. Usa ropa ajustada y aparta el pelo de las orejas. El teléfono debe estar recto, a la altura del pecho y a unos cuatro pasos, para que se te vea de la cabeza a los pies.",
       },
       {
         heading: "Foto de frente",
-        body: "Mira a la cámara con los brazos relajados a los lados. Deben verse la nariz, las dos orejas y los dos hombros. Las selfis, los brazos levantados y las manos en la cintura deforman los hombros, así que pide a alguien que tome la foto o usa el temporizador.",
+        body: "Mira a la cámara con los brazos relajados a los lados. Deben verse la nariz, las dos orejas y los dos hombros. Las selfis, los brazos levantados y las manos en la cadera deforman los hombros, así que pide a alguien que tome la foto o usa el temporizador.",
       },
       {
         heading: "Foto de perfil",

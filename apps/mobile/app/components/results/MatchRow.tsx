@@ -2,7 +2,7 @@ import { type FitSnapshot, getDisplayScore, type ProductMatch } from "@loftline/
 
 import { useLocalization } from "@/i18n/localization"
 import { describeReasons } from "@/i18n/matchText"
-import { formatProductName } from "@/i18n/productText"
+import { formatCoverWarning, formatProductName } from "@/i18n/productText"
 import { useAppNavigation } from "@/navigators/routes"
 
 import { Column, Row } from "../Layout"
@@ -29,10 +29,7 @@ export function MatchRow({ rank, match, product, snapshot }: MatchRowProps) {
   const explanation = t("results.reason.why", {
     reasons: describeReasons(match, product, targets, localization),
   })
-  const coverWarning =
-    !product.coverKnown && avoidMaterials.includes("polyester")
-      ? t("results.matches.coverUnknown")
-      : null
+  const coverWarning = formatCoverWarning(product, avoidMaterials, localization)
   const spokenParts = [
     `${rank}. ${formatProductName(product, localization)}`,
     t("results.matches.score", { score: getDisplayScore(match.score) }),
@@ -63,7 +60,7 @@ export function MatchRow({ rank, match, product, snapshot }: MatchRowProps) {
         <Column gap={2}>
           <Text preset="captionStrong">{`${height} · ${fill}`}</Text>
           <Text preset="caption">{explanation}</Text>
-          {coverWarning && (
+          {coverWarning !== "" && (
             <Text preset="caption" color="$text">
               {coverWarning}
             </Text>

@@ -77,7 +77,6 @@ export const fitTools = {
     instruction: "Choose two or three pillows.",
     limit: "You can compare up to three. Clear one first.",
     submit: "Compare (%{total} of 3)",
-    score: "Match score",
   },
   summary: {
     title: "Share a summary",

@@ -80,7 +80,6 @@ export const fitTools: Translation<typeof english> = {
     instruction: "Elige dos o tres almohadas.",
     limit: "Puedes comparar hasta tres. Desmarca una primero.",
     submit: "Comparar (%{total} de 3)",
-    score: "Puntuación",
   },
   summary: {
     title: "Compartir un resumen",

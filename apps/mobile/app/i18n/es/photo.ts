@@ -22,11 +22,11 @@ export const photo: Translation<typeof english> = {
   },
   consent: {
     title: "Tus fotos no salen de este teléfono",
-    body: "Al agregar una foto, aceptas que Loftline la analice aquí. Nunca se sube ni se guarda. Solo se conservan las estimaciones que aceptes.",
+    body: "Al añadir una foto, aceptas que Loftline la analice aquí. Nunca se sube ni se guarda. Solo se conservan las estimaciones que aceptes.",
   },
   guide: {
     title: "Antes de empezar",
-    hint: "Pide a alguien que tome las dos fotos. Usa ropa ajustada y lleva el cabello detrás de las orejas.",
+    hint: "Pide a alguien que tome las dos fotos. Usa ropa ajustada y lleva el pelo detrás de las orejas.",
     wholeBody: "Cuerpo entero en la foto",
     armsDown: "Brazos abajo, relajados",
     evenLight: "Luz uniforme y de frente",
@@ -68,7 +68,7 @@ export const photo: Translation<typeof english> = {
     tooClose: "Una selfi queda demasiado cerca. Pide a alguien que tome la foto a cuatro pasos.",
     tooFar: "Acércate hasta que tu cuerpo ocupe casi toda la imagen.",
     outOfFrame: "Retrocede hasta que la cabeza y los hombros queden dentro de la imagen.",
-    faceHidden: "Evita que el cabello, un gorro o las manos te tapen la cara y las orejas.",
+    faceHidden: "Evita que el pelo, un gorro o las manos te tapen la cara y las orejas.",
     notFacingCamera: "Orienta la cara y los dos hombros hacia la cámara.",
     notInProfile: "Gira todo el cuerpo hasta que un hombro apunte a la cámara.",
     armsRaised: "Baja los brazos y déjalos caer a los lados.",
@@ -99,7 +99,7 @@ export const photo: Translation<typeof english> = {
     caveat:
       "Las dimensiones obtenidas de fotos son solo estimaciones, combinadas con lo habitual para tu estatura. No son medidas precisas ni una evaluación médica.",
     accept: "Aceptar estimaciones",
-    accepted: "Se agregaron las estimaciones de las fotos",
+    accepted: "Se añadieron las estimaciones de las fotos",
     discard: "Descartar estimaciones",
     discarded: "Se descartaron las fotos y las estimaciones",
   },
