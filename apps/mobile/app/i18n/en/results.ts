@@ -1,7 +1,7 @@
 export const results = {
   title: "Results",
   heroLabel: { side: "Side sleeping", back: "Back sleeping", stomach: "Stomach sleeping" },
-  heroCaption: "Estimated pillow height with your head resting on it.",
+  heroCaption: "Estimated pillow height with your head on it. Guidance only, not medical advice.",
   educationOnly: "For education only",
   ranges: "Your ranges",
   supportRange: "Overall support range",

@@ -8,7 +8,7 @@ export const results: Translation<typeof english> = {
     back: "Al dormir boca arriba",
     stomach: "Al dormir boca abajo",
   },
-  heroCaption: "Altura estimada de la almohada con la cabeza apoyada.",
+  heroCaption: "Altura estimada de la almohada con la cabeza apoyada. No es un consejo médico.",
   educationOnly: "Solo con fines educativos",
   ranges: "Tus rangos",
   supportRange: "Rango de soporte total",
