@@ -5,6 +5,7 @@ import {
   createAccount,
 } from "./support/AccountDriver"
 import { test as appTest, expect } from "./support/fixtures"
+import { pressDialogButton } from "./support/storedData"
 import { TEST_LOGIN } from "../../server/dev/testLogin"
 import { createCredentials } from "../test/support/accountData"
 
@@ -114,4 +115,18 @@ test.describe("in US units", () => {
       await expect(page.getByTestId("cloud-result").first()).toContainText(text)
     }
   })
+})
+
+test("erasing the phone signs out and keeps the account", async ({ app, account }) => {
+  const credentials = await createAccount()
+  await account.signIn(credentials)
+  await app.goBack()
+  await app.pressButton("Settings")
+  await app.pressButton("Erase everything on this phone")
+  await pressDialogButton(app, "Erase")
+  await app.expectScreen("Loftline")
+
+  await account.openScreen()
+  await expect(app.getField("Email")).toBeVisible()
+  await account.signIn(credentials)
 })
