@@ -4,7 +4,7 @@ import { openExternalLink } from "@/services/links/openExternalLink"
 import { isOnline } from "@/services/network/isOnline"
 
 jest.mock("expo-network", () => ({
-  NetworkStateType: { UNKNOWN: "UNKNOWN" },
+  ...jest.requireActual("expo-network"),
   getNetworkStateAsync: jest.fn(async () => ({})),
 }))
 

@@ -7,7 +7,10 @@ import { createAccountStore } from "@/stores/accountStore"
 import { createCredentials } from "../support/accountData"
 import { createTestServices } from "../support/createTestServices"
 
-jest.mock("expo-network", () => ({ getNetworkStateAsync: jest.fn(async () => ({})) }))
+jest.mock("expo-network", () => ({
+  ...jest.requireActual("expo-network"),
+  getNetworkStateAsync: jest.fn(async () => ({})),
+}))
 jest.useFakeTimers()
 
 let services, backend, store
