@@ -3,6 +3,7 @@ import {
   getDisplayWeight,
   getFeetAndInches,
   type HeightRange,
+  type InputUnit,
   type Language,
   type LengthPrecision,
   type UnitSystem,
@@ -24,7 +25,16 @@ export function createFormatters(t: Translate, language: Language, unitSystem: U
   const lengthUnit = unitSystem === "us" ? "in" : "cm"
   const lengthSymbol = t(`units.symbol.${lengthUnit}`)
 
-  const formatNumber = (value: number) => String(value).replace(".", t("units.decimalSeparator"))
+  const decimalSeparator = t("units.decimalSeparator")
+
+  const formatNumber = (value: number) => String(value).replace(".", decimalSeparator)
+
+  /** `value` is already in `unit`; it is neither converted nor rounded. */
+  const formatQuantity = (value: number, unit: InputUnit = lengthUnit) =>
+    `${formatNumber(value)} ${t(`units.symbol.${unit}`)}`
+
+  const formatLength = (lengthCm: number, precision?: LengthPrecision) =>
+    formatQuantity(getDisplayLength(lengthCm, unitSystem, precision))
 
   const formatLengthValue = (lengthCm: number, precision?: LengthPrecision) =>
     formatNumber(getDisplayLength(lengthCm, unitSystem, precision))
@@ -37,9 +47,8 @@ export function createFormatters(t: Translate, language: Language, unitSystem: U
     formatNumber,
     formatLengthValue,
     formatRangeValue,
-
-    formatLength: (lengthCm: number, precision?: LengthPrecision) =>
-      `${formatLengthValue(lengthCm, precision)} ${lengthSymbol}`,
+    formatLength,
+    formatQuantity,
 
     formatRange: (range: HeightRange, precision?: LengthPrecision) =>
       `${formatRangeValue(range, precision)} ${lengthSymbol}`,
@@ -57,14 +66,16 @@ export function createFormatters(t: Translate, language: Language, unitSystem: U
     },
 
     formatBodyHeight(heightCm: number) {
-      if (unitSystem === "metric") return `${formatLengthValue(heightCm)} ${lengthSymbol}`
+      if (unitSystem === "metric") return formatLength(heightCm)
       const { feet, inches } = getFeetAndInches(heightCm)
       return t("units.feetAndInches", { feet, inches: formatNumber(inches) })
     },
 
     formatWeight(weightKg: number) {
-      const symbol = t(unitSystem === "us" ? "units.symbol.lb" : "units.symbol.kg")
-      return `${formatNumber(getDisplayWeight(weightKg, unitSystem))} ${symbol}`
+      return formatQuantity(
+        getDisplayWeight(weightKg, unitSystem),
+        unitSystem === "us" ? "lb" : "kg",
+      )
     },
 
     /** Takes a timestamp or `YYYY[-MM[-DD]]`. `parseISO` reads the latter in local time. */

@@ -15,11 +15,11 @@ export function describeRangeFit(
   target: Target,
   localization: Localization,
 ): string {
-  const { t, unitSystem, lengthSymbol, formatLength, formatNumber } = localization
+  const { t, unitSystem, formatLength, formatQuantity } = localization
   const range = t(`results.reason.range.${target.position}`)
   const offsetCm = getRangeOffsetCm(heightCm, target)
   if (offsetCm === 0) return t("results.reason.inside", { range })
-  const smallestStep = `${formatNumber(LENGTH_STEPS.standard[unitSystem])} ${lengthSymbol}`
+  const smallestStep = formatQuantity(LENGTH_STEPS.standard[unitSystem])
   const distance =
     getDisplayLength(Math.abs(offsetCm), unitSystem) === 0
       ? t("results.reason.lessThan", { distance: smallestStep })

@@ -26,16 +26,16 @@ export function formatMeasurementText(
 export function describeMeasurementError(
   field: keyof Measurements,
   error: MeasurementError,
-  { t, unitSystem, formatNumber, formatBodyHeight }: Localization,
+  { t, unitSystem, formatBodyHeight, formatQuantity }: Localization,
 ): string {
   const { min, max, unit } = MEASUREMENT_LIMITS[field][unitSystem]
-  const formatQuantity = (quantity: number) =>
+  const formatFieldValue = (quantity: number) =>
     field === "heightCm" && unit === "in"
       ? formatBodyHeight(quantity * CM_PER_INCH)
-      : `${formatNumber(quantity)} ${t(`units.symbol.${unit}`)}`
+      : formatQuantity(quantity, unit)
   return t(`assessment.measurements.error.${error.code}`, {
-    min: formatQuantity(min),
-    max: formatQuantity(max),
-    suggestion: "suggestedCm" in error ? formatQuantity(error.suggestedCm) : "",
+    min: formatFieldValue(min),
+    max: formatFieldValue(max),
+    suggestion: "suggestedCm" in error ? formatFieldValue(error.suggestedCm) : "",
   })
 }

@@ -38,3 +38,16 @@ export function formatCoverWarning(
     ? t("results.matches.coverUnknown")
     : ""
 }
+
+export function formatEstimatedHeight(product: Product, { t, formatLength }: Localization): string {
+  return t("results.matches.estimatedHeight", { height: formatLength(product.compressedHeightCm) })
+}
+
+export function formatSpokenHeight(
+  product: Product,
+  { t, formatSpokenLength }: Localization,
+): string {
+  return t("results.matches.spokenHeight", {
+    height: formatSpokenLength(product.compressedHeightCm),
+  })
+}

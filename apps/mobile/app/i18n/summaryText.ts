@@ -9,7 +9,12 @@ import {
 
 import type { Localization } from "./localization"
 import { describeRangeFit } from "./matchText"
-import { formatCoverWarning, formatMaterials, formatProductName } from "./productText"
+import {
+  formatCoverWarning,
+  formatEstimatedHeight,
+  formatMaterials,
+  formatProductName,
+} from "./productText"
 
 const SUMMARY_MATCH_COUNT = 3
 
@@ -30,7 +35,7 @@ export function formatFitSummary(
   { assessment, result, products }: FitSnapshot,
   localization: Localization,
 ): string {
-  const { t, formatDate, formatLength, formatRange } = localization
+  const { t, formatDate, formatRange } = localization
   const { avoidMaterials } = assessment
   const primaryTarget = getTarget(result.targets, assessment.primaryPosition)
 
@@ -58,9 +63,7 @@ export function formatFitSummary(
 
   const matchLines = joinMatches(result.matches.slice(0, SUMMARY_MATCH_COUNT), products).map(
     ({ product }) => {
-      const height = t("results.matches.estimatedHeight", {
-        height: formatLength(product.compressedHeightCm),
-      })
+      const height = formatEstimatedHeight(product, localization)
       const rangeFit = describeRangeFit(product.compressedHeightCm, primaryTarget, localization)
       const details =
         `${rangeFit}. ${formatCoverWarning(product, avoidMaterials, localization)}`.trim()

@@ -2,6 +2,7 @@ import type { CloudResult } from "@loftline/api-contract"
 import type { Product } from "@loftline/fit-engine"
 
 import { useLocalization } from "@/i18n/localization"
+import { formatEstimatedHeight, formatSpokenHeight } from "@/i18n/productText"
 
 import { HeightRuler } from "../HeightRuler"
 import { Card, Column, Divider } from "../Layout"
@@ -37,13 +38,12 @@ export function CloudResultCard({ result, productsById }: CloudResultCardProps) 
 
 /** `product` is undefined when the result names a variant that this release's catalog lacks. */
 function PillowSummary({ product }: { product: Product | undefined }) {
-  const { t, language, formatLength, formatSpokenLength } = useLocalization()
+  const localization = useLocalization()
+  const { t, language } = localization
   if (!product) return <Text preset="secondary">{t("cloudResults.unknownPillow")}</Text>
-  const { modelName, brandLabel, variantLabel, compressedHeightCm } = product
-  const height = t("results.matches.estimatedHeight", { height: formatLength(compressedHeightCm) })
-  const spokenHeight = t("results.matches.spokenHeight", {
-    height: formatSpokenLength(compressedHeightCm),
-  })
+  const { modelName, brandLabel, variantLabel } = product
+  const height = formatEstimatedHeight(product, localization)
+  const spokenHeight = formatSpokenHeight(product, localization)
   return (
     <SpokenGroup label={[modelName, brandLabel, variantLabel[language], spokenHeight].join(". ")}>
       <Text>{modelName}</Text>

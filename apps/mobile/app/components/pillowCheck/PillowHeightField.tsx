@@ -10,11 +10,11 @@ export function PillowHeightField({
   hint,
   ...props
 }: Omit<ComponentProps<typeof QuantityInput>, "unit"> & { hint?: string }) {
-  const { t, unitSystem, lengthSymbol, formatNumber } = useLocalization()
+  const { t, unitSystem, formatQuantity } = useLocalization()
   const { min, max, unit } = PILLOW_HEIGHT_LIMITS[unitSystem]
   const rangeError = t("assessment.measurements.error.outOfRange", {
-    min: `${formatNumber(min)} ${lengthSymbol}`,
-    max: `${formatNumber(max)} ${lengthSymbol}`,
+    min: formatQuantity(min, unit),
+    max: formatQuantity(max, unit),
   })
   return (
     <FieldFrame label={props.label} hint={hint} error={props.invalid ? rangeError : null}>

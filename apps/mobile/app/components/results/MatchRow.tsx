@@ -2,7 +2,12 @@ import { type FitSnapshot, getDisplayScore, type ProductMatch } from "@loftline/
 
 import { useLocalization } from "@/i18n/localization"
 import { describeReasons } from "@/i18n/matchText"
-import { formatCoverWarning, formatProductName } from "@/i18n/productText"
+import {
+  formatCoverWarning,
+  formatEstimatedHeight,
+  formatProductName,
+  formatSpokenHeight,
+} from "@/i18n/productText"
 import { useAppNavigation } from "@/navigators/routes"
 
 import { Column, Row } from "../Layout"
@@ -19,13 +24,11 @@ interface MatchRowProps extends ProductMatch {
 export function MatchRow({ rank, match, product, snapshot }: MatchRowProps) {
   const navigation = useAppNavigation()
   const localization = useLocalization()
-  const { t, language, formatLength, formatSpokenLength } = localization
+  const { t, language } = localization
   const { primaryPosition, avoidMaterials } = snapshot.assessment
   const { targets } = snapshot.result
   const fill = t(`common.material.${product.fill}`)
-  const height = t("results.matches.estimatedHeight", {
-    height: formatLength(product.compressedHeightCm),
-  })
+  const height = formatEstimatedHeight(product, localization)
   const explanation = t("results.reason.why", {
     reasons: describeReasons(match, product, targets, localization),
   })
@@ -33,7 +36,7 @@ export function MatchRow({ rank, match, product, snapshot }: MatchRowProps) {
   const spokenParts = [
     `${rank}. ${formatProductName(product, localization)}`,
     t("results.matches.score", { score: getDisplayScore(match.score) }),
-    t("results.matches.spokenHeight", { height: formatSpokenLength(product.compressedHeightCm) }),
+    formatSpokenHeight(product, localization),
     fill,
     [explanation, coverWarning].filter(Boolean).join(" "),
   ]
