@@ -1,11 +1,8 @@
 import { type PickTextFile, readPickedFile } from "@/services/sharing/filePicker"
 
+import { pickBrowserFile } from "./pickBrowserFile"
+
 export const pickBrowserTextFile: PickTextFile = async (maxBytes) => {
-  const input = Object.assign(document.createElement("input"), { type: "file" })
-  await new Promise((resolve) => {
-    input.onchange = input.oncancel = resolve
-    input.click()
-  })
-  const file = input.files?.[0]
+  const file = await pickBrowserFile()
   return file ? readPickedFile(file, maxBytes) : null
 }

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises"
 
 import { expect, test } from "./support/fixtures"
+import { listOpenedUrls, recordOpenedUrls } from "./support/openedUrls"
 import {
   getVisibleItems,
   launchWithEntries,
@@ -63,10 +64,7 @@ test("a rejected file names its cause and changes nothing", async ({ app, page }
 })
 
 test("a restored link that is not https does not open", async ({ app, page }) => {
-  await page.evaluate(() => {
-    window.openedUrls = []
-    window.open = (url) => window.openedUrls.push(url)
-  })
+  await recordOpenedUrls(page)
   const fit = buildFit(1)
   const products = fit.products.map((product) => ({
     ...product,
@@ -80,5 +78,5 @@ test("a restored link that is not https does not open", async ({ app, page }) =>
   await app.getMatchRows().first().click()
   await app.pressButton("Open manufacturer page")
   await expect(app.getText("This link can’t be opened.")).toBeVisible()
-  expect(await page.evaluate(() => window.openedUrls)).toEqual([])
+  expect(await listOpenedUrls(page)).toEqual([])
 })

@@ -1,15 +1,8 @@
 import { DONATION_URL } from "./support/environment"
 import { expect, test } from "./support/fixtures"
+import { listOpenedUrls, recordOpenedUrls } from "./support/openedUrls"
 
-const listOpenedUrls = (page) => page.evaluate(() => window.openedUrls)
-
-// Recording window.open keeps the tests away from real sites.
-test.beforeEach(({ app }) =>
-  app.page.evaluate(() => {
-    window.openedUrls = []
-    window.open = (url) => window.openedUrls.push(url)
-  }),
-)
+test.beforeEach(({ app }) => recordOpenedUrls(app.page))
 
 test("a manufacturer page opens only when online", async ({ app, page, context }) => {
   await app.completeAssessment()

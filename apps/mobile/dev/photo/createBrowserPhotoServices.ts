@@ -2,6 +2,7 @@ import { createPhotoAnalyzer } from "@loftline/photo-engine"
 
 import type { PhotoServices } from "@/services/photo/photoServices"
 
+import { pickBrowserFile } from "../pickBrowserFile"
 import { createFakePhotoAnalyzer } from "./createFakePhotoAnalyzer"
 import { decodeBrowserPhoto } from "./decodeBrowserPhoto"
 import { loadBrowserModel } from "./loadBrowserModel"
@@ -12,21 +13,13 @@ async function isCameraDenied(): Promise<boolean> {
 }
 
 /** Unlike expo-image-picker's web build, this leaves rejecting a non-image to the decoder. */
-const pickBrowserPhoto: PhotoServices["pickPhoto"] = (source) =>
-  new Promise((resolve) => {
-    const input = Object.assign(document.createElement("input"), {
-      type: "file",
-      accept: "image/*",
-      hidden: true,
-    })
-    if (source === "camera") input.setAttribute("capture", "environment")
-    input.onchange = input.oncancel = () => {
-      const file = input.files?.[0]
-      input.remove()
-      resolve(file ? URL.createObjectURL(file) : null)
-    }
-    document.body.appendChild(input).click()
+const pickBrowserPhoto: PhotoServices["pickPhoto"] = async (source) => {
+  const file = await pickBrowserFile({
+    accept: "image/*",
+    ...(source === "camera" && { capture: "environment" }),
   })
+  return file ? URL.createObjectURL(file) : null
+}
 
 export function createBrowserPhotoServices(): PhotoServices {
   return {
