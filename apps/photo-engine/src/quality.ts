@@ -8,7 +8,6 @@ export interface PhotoQuality {
   lighting: SubjectLighting | null
 }
 
-// docs/photo-analysis.md lists the calibration ranges on both sides of each threshold.
 /** Below this the detectors cannot be trusted to find anyone. */
 export const MIN_FRAME_HIGHLIGHT = 80
 /** Nearly three stops under white. */
